@@ -1,0 +1,105 @@
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { fonts } from './typography';
+
+export interface AppTheme extends MD3Theme {
+  colors: MD3Theme['colors'] & { accent: string; onAccent: string };
+}
+
+const sharedColors = {
+  accent: '#FFB84D',
+  onAccent: '#2B1700',
+  shadow: '#07061A',
+  scrim: '#07061A',
+  backdrop: 'rgba(7, 6, 26, 0.6)',
+};
+
+export const lightTheme: AppTheme = {
+  ...MD3LightTheme,
+  fonts,
+  colors: {
+    ...sharedColors,
+    background: '#F6F4FD',
+    onBackground: '#191738',
+    surface: '#FFFFFF',
+    onSurface: '#191738',
+    surfaceVariant: '#EAE6FA',
+    onSurfaceVariant: '#5C5980',
+    surfaceDisabled: 'rgba(25, 23, 56, 0.1)',
+    onSurfaceDisabled: 'rgba(25, 23, 56, 0.45)',
+    outline: '#7C78A3',
+    outlineVariant: '#DAD6EE',
+    primary: '#4B3FC4',
+    onPrimary: '#FFFFFF',
+    primaryContainer: '#E4E0FF',
+    onPrimaryContainer: '#1A1263',
+    secondary: '#5C5980',
+    onSecondary: '#FFFFFF',
+    secondaryContainer: '#E4E0FF',
+    onSecondaryContainer: '#1A1263',
+    tertiary: '#8F5200',
+    onTertiary: '#FFFFFF',
+    tertiaryContainer: '#FFE9C7',
+    onTertiaryContainer: '#4A2B00',
+    error: '#BA1A1A',
+    onError: '#FFFFFF',
+    errorContainer: '#FFDAD6',
+    onErrorContainer: '#410002',
+    inverseSurface: '#2A2756',
+    inverseOnSurface: '#F2F0FF',
+    inversePrimary: '#C3BCFF',
+    elevation: {
+      level0: 'transparent',
+      level1: '#FFFFFF',
+      level2: '#FFFFFF',
+      level3: '#FFFFFF',
+      level4: '#FFFFFF',
+      level5: '#FFFFFF',
+    },
+  },
+};
+
+export const darkTheme: AppTheme = {
+  ...MD3DarkTheme,
+  fonts,
+  colors: {
+    ...sharedColors,
+    background: '#12112B',
+    onBackground: '#F2F0FF',
+    surface: '#1E1C40',
+    onSurface: '#F2F0FF',
+    surfaceVariant: '#2A2756',
+    onSurfaceVariant: '#B3AFD6',
+    surfaceDisabled: 'rgba(242, 240, 255, 0.12)',
+    onSurfaceDisabled: 'rgba(242, 240, 255, 0.45)',
+    outline: '#8581B3',
+    outlineVariant: '#3A3768',
+    primary: '#C3BCFF',
+    onPrimary: '#221A6B',
+    primaryContainer: '#3D3596',
+    onPrimaryContainer: '#E4E0FF',
+    secondary: '#B3AFD6',
+    onSecondary: '#191738',
+    secondaryContainer: '#3D3596',
+    onSecondaryContainer: '#E4E0FF',
+    tertiary: '#FFB84D',
+    onTertiary: '#2B1700',
+    tertiaryContainer: '#4A3110',
+    onTertiaryContainer: '#FFDFB0',
+    error: '#FFB4AB',
+    onError: '#690005',
+    errorContainer: '#6E1A24',
+    onErrorContainer: '#FFDAD6',
+    inverseSurface: '#EAE6FA',
+    inverseOnSurface: '#191738',
+    inversePrimary: '#4B3FC4',
+    elevation: {
+      level0: 'transparent',
+      level1: '#1E1C40',
+      level2: '#1E1C40',
+      level3: '#24214B',
+      level4: '#272451',
+      level5: '#2A2756',
+    },
+  },
+};
