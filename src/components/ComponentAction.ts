@@ -1,0 +1,7 @@
+import type { IconName } from './AppIcon';
+
+export interface ComponentAction {
+  label: string;
+  icon?: IconName;
+  onPress: () => void;
+}

@@ -1,0 +1,42 @@
+import type { AppTheme } from '../theme/themes';
+
+export type ButtonVariant =
+  'primary' | 'accent' | 'tonal' | 'danger' | 'white' | 'text' | 'plain';
+
+interface ButtonColors {
+  backgroundColor: string;
+  color: string;
+}
+
+export function getButtonColors(
+  { colors }: AppTheme,
+  variant: ButtonVariant,
+  disabled: boolean,
+): ButtonColors {
+  if (disabled) {
+    const isTransparent = variant === 'text' || variant === 'plain';
+    return {
+      backgroundColor: isTransparent ? 'transparent' : colors.surfaceDisabled,
+      color: colors.onSurfaceDisabled,
+    };
+  }
+
+  const colorsByVariant: Record<ButtonVariant, ButtonColors> = {
+    primary: { backgroundColor: colors.primary, color: colors.onPrimary },
+    accent: { backgroundColor: colors.accent, color: colors.onAccent },
+    tonal: { backgroundColor: colors.surfaceVariant, color: colors.onSurface },
+    danger: { backgroundColor: colors.error, color: colors.onError },
+    // Sign in with Apple requires pure black on pure white.
+    white: { backgroundColor: '#FFFFFF', color: '#000000' },
+    text: { backgroundColor: 'transparent', color: colors.primary },
+    plain: { backgroundColor: 'transparent', color: colors.onSurface },
+  };
+  return colorsByVariant[variant];
+}
+
+/** Paper derives a ripple from `onSurface`, which is not visible on a filled button. */
+export function createRippleTheme(contentColor: string): {
+  colors: { onSurface: string };
+} {
+  return { colors: { onSurface: contentColor } };
+}
