@@ -11,11 +11,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { MIN_TOUCH_TARGET, spacing } from '../theme/spacing';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppIcon, type IconName } from './AppIcon';
-import {
-  type ButtonVariant,
-  createRippleTheme,
-  getButtonColors,
-} from './buttonColors';
+import { type ButtonVariant, getButtonColors } from './buttonColors';
 
 const METRICS_BY_SIZE = {
   small: {
@@ -52,7 +48,7 @@ export function PillButton({
   accessibilityLabel = label,
   style,
 }: PillButtonProps): ReactElement {
-  const { backgroundColor, color } = getButtonColors(
+  const { backgroundColor, color, rippleColor } = getButtonColors(
     useAppTheme(),
     variant,
     disabled,
@@ -67,7 +63,7 @@ export function PillButton({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      theme={createRippleTheme(color)}
+      rippleColor={rippleColor}
       style={[
         styles.button,
         { minHeight, borderRadius: minHeight / 2, backgroundColor },

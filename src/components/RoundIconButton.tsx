@@ -5,11 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { MIN_TOUCH_TARGET, radius } from '../theme/spacing';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppIcon, type IconName } from './AppIcon';
-import {
-  type ButtonVariant,
-  createRippleTheme,
-  getButtonColors,
-} from './buttonColors';
+import { type ButtonVariant, getButtonColors } from './buttonColors';
 
 interface RoundIconButtonProps {
   icon: IconName;
@@ -31,7 +27,7 @@ export function RoundIconButton({
   disabled = false,
   style,
 }: RoundIconButtonProps): ReactElement {
-  const { backgroundColor, color } = getButtonColors(
+  const { backgroundColor, color, rippleColor } = getButtonColors(
     useAppTheme(),
     variant,
     disabled,
@@ -44,7 +40,7 @@ export function RoundIconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      theme={createRippleTheme(color)}
+      rippleColor={rippleColor}
       style={[
         styles.button,
         { width: size, height: size, backgroundColor },

@@ -11,6 +11,7 @@ import { useAppTheme } from '../theme/useAppTheme';
 
 /** Font sizes shrink in proportion in a window narrower than this. */
 const REFERENCE_WIDTH = 390;
+const LETTER_SPACING_RATIO = -0.025;
 
 // maxFontScale is the largest multiplier at which "10:00 AM" fits on one line.
 const METRICS_BY_SIZE = {
@@ -43,6 +44,7 @@ export function TimeText({
     color,
     fontFamily: isLight ? fontFamilies.light : fontFamilies.medium,
     fontSize: digitSize * widthScale,
+    letterSpacing: digitSize * widthScale * LETTER_SPACING_RATIO,
   };
   const dayPeriodStyle = {
     color,

@@ -6,7 +6,11 @@ export type ButtonVariant =
 interface ButtonColors {
   backgroundColor: string;
   color: string;
+  rippleColor?: string;
 }
+
+/** 12% opacity, as the alpha digits of a hexadecimal color. */
+const RIPPLE_ALPHA = '1F';
 
 export function getButtonColors(
   { colors }: AppTheme,
@@ -31,12 +35,6 @@ export function getButtonColors(
     text: { backgroundColor: 'transparent', color: colors.primary },
     plain: { backgroundColor: 'transparent', color: colors.onSurface },
   };
-  return colorsByVariant[variant];
-}
-
-/** Paper derives a ripple from `onSurface`, which is not visible on a filled button. */
-export function createRippleTheme(contentColor: string): {
-  colors: { onSurface: string };
-} {
-  return { colors: { onSurface: contentColor } };
+  const { backgroundColor, color } = colorsByVariant[variant];
+  return { backgroundColor, color, rippleColor: color + RIPPLE_ALPHA };
 }
