@@ -1,0 +1,84 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #dad7e6;
+  color: #191738;
+  font:
+    14px/1.35 Outfit-Regular,
+    sans-serif;
+  text-rendering: geometricPrecision;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+#root:empty::after {
+  content: 'Bundling Jump Wake…';
+  margin: auto;
+}
+
+/* A page cannot set env(safe-area-inset-*), so these rules pad the element from which
+   react-native-safe-area-context reads them: an iPhone SE, or an iPhone 14 when tall. */
+body > [style*='safe-area-inset'] {
+  padding: 20px 0 0 !important;
+}
+
+@media (min-height: 700px) {
+  body > [style*='safe-area-inset'] {
+    padding: 47px 0 34px !important;
+  }
+}
+
+.desktop-layout {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 28px;
+  --phone-height: min(844px, 100vh - 40px);
+}
+
+.phone-frame {
+  position: relative;
+  flex: none;
+  width: 390px;
+  height: var(--phone-height);
+  overflow: hidden;
+  border: 10px solid #07061a;
+  border-radius: 54px;
+  background: #07061a;
+  box-shadow: 0 24px 60px rgb(25 23 56 / 30%);
+}
+
+.phone-frame iframe {
+  width: 100%;
+  height: 100%;
+  border: 0;
+}
+
+/* The notch. */
+.phone-frame::before {
+  content: '';
+  position: absolute;
+  top: -1px;
+  left: calc(50% - 70px);
+  width: 140px;
+  height: 21px;
+  border-radius: 0 0 16px 16px;
+  background: #07061a;
+}
+
+#panel-container {
+  flex: 0 1 380px;
+  height: calc(var(--phone-height) + 20px);
+  overflow: hidden;
+  border-radius: 24px;
+}
