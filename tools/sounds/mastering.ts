@@ -10,7 +10,7 @@ export interface Mastering {
 }
 
 /** Leaves headroom for the peaks that appear when the phone resamples. */
-const CEILING_DB = -1.5;
+const CEILING_DB = -2;
 const REFLECTION_DELAYS_SECONDS = [0.023, 0.041, 0.067, 0.097, 0.139, 0.191];
 const REFLECTION_DECAY_SECONDS = 0.12;
 const LIMITER_ATTACK_SECONDS = 0.005;
@@ -36,7 +36,10 @@ function addReverb(samples: Float64Array, reverbGain: number): Float64Array {
 }
 
 function normalizePeak(samples: Float64Array, peakDb: number): Float64Array {
-  const peak = samples.reduce((max, value) => Math.max(max, Math.abs(value)), 0);
+  const peak = samples.reduce(
+    (max, value) => Math.max(max, Math.abs(value)),
+    0,
+  );
   const gain = convertDbToGain(peakDb) / peak;
   return samples.map(value => value * gain);
 }
