@@ -1,89 +1,112 @@
 import type { AccelerometerSample } from '../../../models/AccelerometerSample';
 import type { Difficulty } from '../../../models/Task';
+import { createCushionedLandingDetector } from './cushionedLanding';
+import { createGravityEstimator } from './gravityEstimator';
+import { COOLDOWN_MS, DIFFICULTY_THRESHOLDS } from './jumpThresholds';
+import {
+  appendFrame,
+  type LandingDetector,
+  type MotionFrame,
+  type MotionHistory,
+} from './motionHistory';
+import { createRigidLandingDetector } from './rigidLanding';
+import { createSampleClock } from './sampleClock';
+import { getMagnitude, getProjection } from './vector';
+
+/** Beyond the range of a phone's accelerometer. */
+const MAX_VALID_G = 100;
+const VIGOROUS_MOTION_G = 1.6;
+/** Longer than a jump from the start of its take-off push to its landing. */
+const REJECTION_DELAY_MS = 1200;
+/** Vigorous motion this soon after a counted landing is part of that landing. */
+const LANDING_RECOVERY_MS = 600;
 
 export type JumpEvent = 'jump' | 'rejected';
 
 export interface JumpDetector {
-  /** Takes x, y and z in g, gravity included. */
+  /**
+   * Takes x, y and z in g, gravity included. Returns 'jump' at a landing, and 'rejected' once
+   * vigorous motion has brought no jump for REJECTION_DELAY_MS.
+   */
   processSample(sample: AccelerometerSample): JumpEvent | null;
 }
 
-const THRESHOLDS = {
-  forgiving: { minFreeFallMs: 60, landingPeakG: 1.6, minRiseG: 0.7 },
-  balanced: { minFreeFallMs: 90, landingPeakG: 2.0, minRiseG: 0.9 },
-  strict: { minFreeFallMs: 120, landingPeakG: 2.4, minRiseG: 1.1 },
-};
-const FREE_FALL_G = 0.35;
-const VIGOROUS_G = 1.6;
-const ARM_MOTION_MARGIN_MS = 80;
-const LANDING_WINDOW_MS = 600;
-const COOLDOWN_MS = 250;
-const REJECTION_DELAY_MS = 1000;
-const GRAVITY_TIME_CONSTANT_MS = 1000;
-const MAX_INTERVAL_MS = 40;
+function createLandingDetectors(difficulty: Difficulty): LandingDetector[] {
+  const thresholds = DIFFICULTY_THRESHOLDS[difficulty];
+  return [
+    createRigidLandingDetector(thresholds),
+    createCushionedLandingDetector(thresholds),
+  ];
+}
 
+/** docs/jump-detection.md explains the method and gives its measured accuracy. */
 export function createJumpDetector(difficulty: Difficulty): JumpDetector {
-  const { minFreeFallMs, landingPeakG, minRiseG } = THRESHOLDS[difficulty];
-  const gravity = { x: 0, y: 0, z: 0 };
-  let previousTimestampMs = -Infinity;
-  let recentVerticalG = [1, 1];
-  let nowMs = 0;
-  let freeFallMs = 0;
-  let flightMs = 0;
-  let flightEndMs = -Infinity;
-  let landingMs = -Infinity;
-  let rejectionDueMs = Infinity;
+  const clock = createSampleClock();
+  const gravityEstimator = createGravityEstimator();
+  let landingDetectors = createLandingDetectors(difficulty);
+  let history: MotionHistory = [];
+  let lastJumpMs = -Infinity;
+  let rejectionDueMs: number | null = null;
 
-  function processSample(sample: AccelerometerSample): JumpEvent | null {
-    const { timestampMs, x, y, z } = sample;
-    const intervalMs = Math.min(
-      Math.abs(timestampMs - previousTimestampMs),
-      MAX_INTERVAL_MS,
-    );
-    previousTimestampMs = timestampMs;
-    nowMs += intervalMs;
-
-    const weight = intervalMs / GRAVITY_TIME_CONSTANT_MS;
-    gravity.x += weight * (x - gravity.x);
-    gravity.y += weight * (y - gravity.y);
-    gravity.z += weight * (z - gravity.z);
-    const magnitudeG = Math.hypot(x, y, z);
-    const verticalG =
-      (x * gravity.x + y * gravity.y + z * gravity.z) /
-      Math.hypot(gravity.x, gravity.y, gravity.z);
-    const riseG = verticalG - Math.min(...recentVerticalG);
-    recentVerticalG = [...recentVerticalG.slice(1), verticalG];
-
-    freeFallMs = magnitudeG < FREE_FALL_G ? freeFallMs + intervalMs : 0;
-    flightMs = verticalG < FREE_FALL_G ? flightMs + intervalMs : 0;
+  function detectJump(frame: MotionFrame): boolean {
+    history = appendFrame(history, frame);
     if (
-      freeFallMs >= minFreeFallMs ||
-      flightMs >= minFreeFallMs + ARM_MOTION_MARGIN_MS
+      !landingDetectors.some(detectLanding => detectLanding(frame, history))
     ) {
-      flightEndMs = nowMs;
+      return false;
     }
+    // A flight lands once, whichever detector reported it and even during the cooldown.
+    landingDetectors = createLandingDetectors(difficulty);
+    return frame.timeMs - lastJumpMs >= COOLDOWN_MS;
+  }
 
-    if (nowMs - landingMs < COOLDOWN_MS) {
-      return null;
-    }
-    if (
-      magnitudeG > landingPeakG &&
-      riseG >= minRiseG &&
-      nowMs - flightEndMs <= LANDING_WINDOW_MS
-    ) {
-      flightEndMs = -Infinity;
-      landingMs = nowMs;
-      rejectionDueMs = Infinity;
+  function classifyFrame(frame: MotionFrame): JumpEvent | null {
+    if (detectJump(frame)) {
+      lastJumpMs = frame.timeMs;
+      rejectionDueMs = null;
       return 'jump';
     }
-    if (nowMs >= rejectionDueMs) {
-      rejectionDueMs = Infinity;
+    if (rejectionDueMs !== null && frame.timeMs >= rejectionDueMs) {
+      rejectionDueMs = null;
       return 'rejected';
     }
-    if (magnitudeG > VIGOROUS_G) {
-      rejectionDueMs = Math.min(rejectionDueMs, nowMs + REJECTION_DELAY_MS);
+    const isRecovering = frame.timeMs - lastJumpMs < LANDING_RECOVERY_MS;
+    if (frame.magnitudeG > VIGOROUS_MOTION_G && !isRecovering) {
+      rejectionDueMs ??= frame.timeMs + REJECTION_DELAY_MS;
     }
     return null;
+  }
+
+  function processSample({
+    timestampMs,
+    x,
+    y,
+    z,
+  }: AccelerometerSample): JumpEvent | null {
+    const acceleration = { x, y, z };
+    const magnitudeG = getMagnitude(acceleration);
+    if (Number.isNaN(magnitudeG) || magnitudeG > MAX_VALID_G) {
+      return null;
+    }
+    const timing = clock.advanceTime(timestampMs);
+    if (timing === null) {
+      return null;
+    }
+
+    const { timeMs, durationMs, isContinuous } = timing;
+    if (!isContinuous) {
+      history = [];
+      landingDetectors = createLandingDetectors(difficulty);
+    }
+    const gravity = gravityEstimator.updateGravity(acceleration, durationMs);
+    const verticalG = getProjection(acceleration, gravity);
+    return classifyFrame({
+      timeMs,
+      durationMs,
+      acceleration,
+      magnitudeG,
+      verticalG,
+    });
   }
 
   return { processSample };
