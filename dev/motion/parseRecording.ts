@@ -20,7 +20,8 @@ function readNumber(row: Row, rowIndex: number, column: ColumnName): number {
 
 /** Parses CSV text with the columns timestamp_ms, x, y and z (in g, gravity included). */
 export function parseRecording(csvText: string): AccelerometerSample[] {
-  const { data, errors, meta } = Papa.parse<Row>(csvText, {
+  const normalizedText = csvText.replace(/\r\n?/g, '\n');
+  const { data, errors, meta } = Papa.parse<Row>(normalizedText, {
     header: true,
     comments: '#',
     skipEmptyLines: 'greedy',
