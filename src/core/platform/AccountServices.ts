@@ -1,0 +1,3 @@
+export interface AccountServices {
+  apiBaseUrl: string;
+}

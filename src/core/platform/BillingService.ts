@@ -1,0 +1,30 @@
+import type { Entitlement } from '../../models/Entitlement';
+
+export type PlanId = 'monthly' | 'yearly' | 'lifetime';
+
+export interface Plan {
+  id: PlanId;
+  /** Formatted for the user's storefront. */
+  price: string;
+  /** The store's free trial. 0 if there is none. */
+  trialDays: number;
+}
+
+export type BillingErrorCode = 'cancelled' | 'offline' | 'unavailable';
+
+export class BillingError extends Error {
+  readonly code: BillingErrorCode;
+
+  constructor(code: BillingErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** The app store's view of Pro. It knows nothing of the local Lifetime trial. */
+export interface BillingService {
+  getPlans(): Promise<Plan[]>;
+  purchase(planId: PlanId): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+}

@@ -1,0 +1,30 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
+
+export interface Sharing {
+  /** Opens the share sheet. Resolves to false if the user dismissed it. */
+  sharePng(pngBase64: string, fileName: string): Promise<boolean>;
+  /** Opens the print dialog. Resolves to false if the user dismissed it. */
+  printHtml(html: string, jobName: string): Promise<boolean>;
+}
+
+export interface ViewCapture {
+  /** Renders the view to a base64 PNG of the given size in pixels. */
+  capturePng(
+    view: View,
+    size: { width: number; height: number },
+  ): Promise<string>;
+}
+
+export interface GradientProps {
+  /** From the top left corner to the bottom right. */
+  colors: string[];
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export interface SharingServices {
+  sharing: Sharing;
+  viewCapture: ViewCapture;
+  Gradient: ComponentType<GradientProps>;
+}
