@@ -1,0 +1,31 @@
+import { subDays } from 'date-fns/subDays';
+
+import type { Alarm } from '../../models/Alarm';
+import type { TestAlarm } from '../../models/TestAlarm';
+import { getLocalDate, getLocalTime } from '../time/wallClock';
+
+/** The local date that an occurrence belongs to, even if a DST gap moved it past midnight. */
+export function getOccurrenceDate(
+  alarm: Pick<Alarm, 'time'>,
+  instant: Date,
+): string {
+  const isPastMidnight = getLocalTime(instant) < alarm.time;
+  return getLocalDate(isPastMidnight ? subDays(instant, 1) : instant);
+}
+
+/** The alarm ID with a local date and time. The native modules derive the same ID. */
+export function getOccurrenceId(
+  alarm: Pick<Alarm, 'id' | 'time'>,
+  instant: Date,
+): string {
+  return `${alarm.id}@${getOccurrenceDate(alarm, instant)}T${alarm.time}`;
+}
+
+export function getTestOccurrenceId({ id, firesAt }: TestAlarm): string {
+  const instant = new Date(firesAt);
+  return getOccurrenceId({ id, time: getLocalTime(instant) }, instant);
+}
+
+export function getAlarmId(occurrenceId: string): string {
+  return occurrenceId.split('@')[0];
+}
