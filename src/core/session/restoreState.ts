@@ -1,0 +1,31 @@
+import type { StoredState } from '../../models/StoredState';
+import type { LoadResult } from '../storage/loadState';
+
+/**
+ * Returns the state with which a launch starts. `memoryState` holds any
+ * sessions that were closed while the store was unreadable.
+ */
+export function restoreState(
+  { state, quarantinedCount }: LoadResult,
+  memoryState: StoredState,
+): StoredState {
+  const closedIds = new Set(memoryState.closedOccurrences.map(({ id }) => id));
+  const hasNewQuarantine = quarantinedCount > state.notices.quarantinedCount;
+  return {
+    ...state,
+    openSessions: state.openSessions
+      .filter(({ id }) => !closedIds.has(id))
+      .map(session => ({ ...session, state: 'ringing' })),
+    closedOccurrences: [
+      ...state.closedOccurrences,
+      ...memoryState.closedOccurrences,
+    ],
+    unsavedSessions: memoryState.unsavedSessions,
+    notices: {
+      missedSession:
+        memoryState.notices.missedSession ?? state.notices.missedSession,
+      hasQuarantinedData: state.notices.hasQuarantinedData || hasNewQuarantine,
+      quarantinedCount,
+    },
+  };
+}
