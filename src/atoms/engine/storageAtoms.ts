@@ -1,0 +1,83 @@
+import { Mutex } from 'async-mutex';
+import { atom } from 'jotai';
+
+import { mergeSessions } from '../../core/session/sessionLists';
+import { restoreState } from '../../core/session/restoreState';
+import { loadState } from '../../core/storage/loadState';
+import { saveState } from '../../core/storage/saveState';
+import type { Session } from '../../models/Session';
+import type { StoredState } from '../../models/StoredState';
+import { servicesAtom } from '../servicesAtom';
+import { storedStateAtom } from '../stateAtoms';
+
+/** Serializes every read-modify-write of stored data. */
+export const storageMutexAtom = atom(() => new Mutex());
+
+/** What the store holds. Null until it has been read. */
+const savedStateAtom = atom<StoredState | null>(null);
+
+/** The stored session history. Null until a screen asks for it. */
+export const savedHistoryAtom = atom<Session[] | null>(null);
+
+export const isStateLoadedAtom = atom(get => get(savedStateAtom) !== null);
+
+/** True while the state in memory is ahead of the store because a write failed. */
+export const hasUnsavedStateAtom = atom(false);
+
+export const loadStateAtom = atom(null, async (get, set): Promise<void> => {
+  const { keyValueStore, logger } = get(servicesAtom);
+  await get(storageMutexAtom).runExclusive(async () => {
+    if (get(isStateLoadedAtom)) {
+      return;
+    }
+    try {
+      const result = await loadState(keyValueStore);
+      set(storedStateAtom, memoryState => restoreState(result, memoryState));
+      set(savedStateAtom, result.state);
+    } catch (error) {
+      logger.logError('Failed to load the stored state', error);
+    }
+  });
+});
+
+/** Writes `state`, or rejects. The caller holds the storage mutex. */
+export const writeStateAtom = atom(
+  null,
+  async (get, set, state: StoredState): Promise<void> => {
+    const savedState = get(savedStateAtom);
+    if (savedState === null) {
+      throw new Error('Cannot write state before the stored state has loaded');
+    }
+    await saveState(get(servicesAtom).keyValueStore, savedState, state);
+
+    set(savedStateAtom, state);
+    set(hasUnsavedStateAtom, false);
+    if (state.unsavedSessions.length > 0) {
+      set(
+        savedHistoryAtom,
+        history => history && mergeSessions(history, state.unsavedSessions),
+      );
+      set(storedStateAtom, current => ({
+        ...current,
+        unsavedSessions: current.unsavedSessions.filter(
+          session => !state.unsavedSessions.includes(session),
+        ),
+      }));
+    }
+  },
+);
+
+/** Saves the state in memory. After a failure it stays in effect, and the next write retries. */
+export const flushStateAtom = atom(null, async (get, set): Promise<void> => {
+  await get(storageMutexAtom).runExclusive(async () => {
+    if (!get(isStateLoadedAtom)) {
+      return;
+    }
+    try {
+      await set(writeStateAtom, get(storedStateAtom));
+    } catch (error) {
+      get(servicesAtom).logger.logError('Failed to save the state', error);
+      set(hasUnsavedStateAtom, true);
+    }
+  });
+});
