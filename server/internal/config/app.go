@@ -35,9 +35,13 @@ type Network struct {
 }
 
 // UnmarshalText parses a range such as 10.0.0.0/8.
-func (n *Network) UnmarshalText(text []byte) (err error) {
-	_, n.IPNet, err = net.ParseCIDR(strings.TrimSpace(string(text)))
-	return err
+func (n *Network) UnmarshalText(text []byte) error {
+	_, network, err := net.ParseCIDR(strings.TrimSpace(string(text)))
+	if err != nil {
+		return fmt.Errorf("TRUSTED_PROXIES must list CIDR ranges: %w", err)
+	}
+	n.IPNet = network
+	return nil
 }
 
 // LoadApp reads App from environment.

@@ -3,6 +3,7 @@ package config
 import (
 	"crypto/ecdsa"
 	"errors"
+	"fmt"
 
 	"github.com/golang-jwt/jwt/v5"
 )
@@ -51,7 +52,11 @@ type ECPrivateKey struct {
 }
 
 // UnmarshalText parses a PEM block.
-func (k *ECPrivateKey) UnmarshalText(text []byte) (err error) {
-	k.Key, err = jwt.ParseECPrivateKeyFromPEM(text)
-	return err
+func (k *ECPrivateKey) UnmarshalText(text []byte) error {
+	key, err := jwt.ParseECPrivateKeyFromPEM(text)
+	if err != nil {
+		return fmt.Errorf("APPLE_PRIVATE_KEY must be the content of a .p8 file: %w", err)
+	}
+	k.Key = key
+	return nil
 }

@@ -30,7 +30,7 @@ type Keys struct {
 func (m *Master) UnmarshalText(text []byte) error {
 	decoded, err := hex.DecodeString(string(text))
 	if err != nil || len(decoded) < keyBytes || countDistinctBytes(decoded) < minDistinctBytes {
-		return fmt.Errorf("must be at least %d random bytes in hexadecimal (openssl rand -hex %[1]d)", keyBytes)
+		return fmt.Errorf("SERVER_SECRET must be at least %d random bytes in hexadecimal (openssl rand -hex %[1]d)", keyBytes)
 	}
 	*m = decoded
 	return nil
