@@ -23,7 +23,11 @@ export class BillingError extends Error {
 
 /** The app store's view of Pro. It knows nothing of the local Lifetime trial. */
 export interface BillingService {
+  /** The store's page for changing or cancelling a subscription. */
+  readonly subscriptionsUrl: string;
+  /** In display order. The first plan is the default choice. */
   getPlans(): Promise<Plan[]>;
+  /** Resolves without Pro while the payment awaits approval. */
   purchase(planId: PlanId): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
