@@ -1,0 +1,33 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { RequestConfirmation } from '../../../hooks/useConfirmation';
+import { useReportError } from '../../../hooks/useReportError';
+
+/** Asks before any way out of the screen while a generated code exists only on it. */
+export function useExitConfirmation(
+  hasUnexportedCode: boolean,
+  requestConfirmation: RequestConfirmation,
+): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reportError = useReportError();
+
+  async function exitIfConfirmed(action: NavigationAction): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      ...t('code.unexportedDialog', { returnObjects: true }),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(action);
+    }
+  }
+
+  usePreventRemove(hasUnexportedCode, ({ data }) => {
+    exitIfConfirmed(data.action).catch(reportError);
+  });
+}
