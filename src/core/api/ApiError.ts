@@ -1,0 +1,38 @@
+import { AxiosError } from 'axios';
+
+import type { ApiSchemas } from './types';
+
+export type ApiErrorCode =
+  ApiSchemas['ErrorCode'] | 'network_error' | 'timeout' | 'unexpected_response';
+
+/** A failed call. Unlike an AxiosError it holds no token or address, so it is safe to log. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly retryAfterSeconds?: number;
+
+  constructor(code: ApiErrorCode, retryAfterSeconds?: number) {
+    super(`Account request failed with code ${code}`);
+    this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** The body is partial because a proxy in front of the server can respond too. */
+export function convertAxiosError({
+  code,
+  response,
+}: AxiosError<Partial<ApiSchemas['Error']> | null>): ApiError {
+  if (response) {
+    return new ApiError(
+      response.data?.error ?? 'unexpected_response',
+      response.data?.retryAfterSeconds,
+    );
+  }
+  return new ApiError(
+    code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error',
+  );
+}
