@@ -8,7 +8,7 @@ import { isInForegroundAtom } from '../deviceStatusAtoms';
 import { requestedTabAtom } from '../navigationAtoms';
 import { type AppStore, servicesAtom } from '../servicesAtom';
 import { completedSessionAtom, startTaskAtom } from '../sessionActions';
-import { activeSessionAtom, nowAtom, storedStateAtom } from '../stateAtoms';
+import { nowAtom, storedStateAtom } from '../stateAtoms';
 import { reconcileAlarmsAtom } from './reconcileAlarmsAtom';
 import { resolveSessionsAtom } from './resolveSessionsAtom';
 import { loadStateAtom } from './storageAtoms';
@@ -29,23 +29,26 @@ function getReconcileDelayMs(
 }
 
 /** A tap opens the task, or the alarm list if nothing is ringing. */
-const handleTapAtom = atom(null, async (get, set): Promise<void> => {
-  await set(resolveSessionsAtom, true);
-  const session = get(activeSessionAtom);
-  if (session) {
-    await set(startTaskAtom, session.id);
-  } else {
-    set(completedSessionAtom, null);
-    set(requestedTabAtom, 'Alarms');
-  }
-  await set(reconcileAlarmsAtom);
-});
+const handleTapAtom = atom(
+  null,
+  async (get, set, occurrenceId: string): Promise<void> => {
+    await set(resolveSessionsAtom, true);
+    const { openSessions } = get(storedStateAtom);
+    if (openSessions.length === 0) {
+      set(completedSessionAtom, null);
+      set(requestedTabAtom, 'Alarms');
+    } else if (openSessions.some(({ id }) => id === occurrenceId)) {
+      await set(startTaskAtom, openSessions[0].id);
+    }
+    await set(reconcileAlarmsAtom);
+  },
+);
 
 const handleSystemAlarmTapAtom = atom(null, async (get, set): Promise<void> => {
-  if (
-    (await get(servicesAtom).systemAlarm.consumeTappedOccurrenceId()) !== null
-  ) {
-    await set(handleTapAtom);
+  const occurrenceId =
+    await get(servicesAtom).systemAlarm.consumeTappedOccurrenceId();
+  if (occurrenceId !== null) {
+    await set(handleTapAtom, occurrenceId);
   }
 });
 
@@ -94,10 +97,12 @@ export function startAlarmEngine(store: AppStore): Unsubscribe {
   const subscriptions = [
     store.sub(nowAtom, restartTimer),
     appLifecycle.subscribe(handleLifecycleChange),
-    alarmScheduler.subscribe(({ type }) => {
-      store
-        .set(type === 'tapped' ? handleTapAtom : reconcileAlarmsAtom)
-        .catch(logFailure);
+    alarmScheduler.subscribe(({ type, occurrenceId }) => {
+      if (type === 'tapped') {
+        store.set(handleTapAtom, occurrenceId).catch(logFailure);
+      } else {
+        reconcileAlarms();
+      }
     }),
     systemAlarm.subscribe(() => {
       reconcileAlarms();

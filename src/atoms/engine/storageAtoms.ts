@@ -48,7 +48,18 @@ export const writeStateAtom = atom(
     if (savedState === null) {
       throw new Error('Cannot write state before the stored state has loaded');
     }
-    await saveState(get(servicesAtom).keyValueStore, savedState, state);
+    const { keyValueStore, logger } = get(servicesAtom);
+    const deletedKeys = await saveState(keyValueStore, savedState, state);
+    if (deletedKeys.length > 0) {
+      await keyValueStore
+        .removeMany(deletedKeys)
+        .catch(error =>
+          logger.logError(
+            'Failed to remove the keys of deleted records',
+            error,
+          ),
+        );
+    }
 
     set(savedStateAtom, state);
     set(hasUnsavedStateAtom, false);
@@ -70,7 +81,10 @@ export const writeStateAtom = atom(
 /** Saves the state in memory. After a failure it stays in effect, and the next write retries. */
 export const flushStateAtom = atom(null, async (get, set): Promise<void> => {
   await get(storageMutexAtom).runExclusive(async () => {
-    if (!get(isStateLoadedAtom)) {
+    if (
+      !get(isStateLoadedAtom) ||
+      get(storedStateAtom) === get(savedStateAtom)
+    ) {
       return;
     }
     try {

@@ -2,7 +2,6 @@ import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai';
 
-import type { NotificationTrigger } from '../../core/platform/AlarmScheduler';
 import type { AlarmSchedule } from '../../core/platform/SystemAlarm';
 import { recordBookings } from '../../core/schedule/bookings';
 import {
@@ -17,6 +16,7 @@ import {
 } from '../../core/schedule/planSchedule';
 import { syncNotifications } from '../../core/schedule/syncNotifications';
 import {
+  deviceStatusAtom,
   hasDeviceStatusAtom,
   isSystemAlarmActiveAtom,
   uses24HourClockAtom,
@@ -95,10 +95,15 @@ export const syncScheduleAtom = atom(
       );
       const isSystemAlarmBooked =
         isScheduleAccepted && get(isSystemAlarmActiveAtom);
-      const triggers: NotificationTrigger[] = plan.triggers.map(trigger =>
+      // Android may block the service of a battery-restricted app.
+      const isAlarmSilent =
+        isSystemAlarmBooked &&
+        systemAlarm.ownsPlayback &&
+        !get(deviceStatusAtom).systemAlarm.isBatteryRestricted;
+      const triggers = plan.triggers.map(trigger =>
         toNotificationTrigger(trigger, {
           uses24HourClock: get(uses24HourClockAtom),
-          isAlarmSilent: isSystemAlarmBooked && systemAlarm.ownsPlayback,
+          isAlarmSilent,
         }),
       );
       const { bookedTriggers, errors } = await syncNotifications(

@@ -22,7 +22,8 @@ async function ensurePlayback(
     if ((await alarmPlayer.getPlayingFileName()) !== fileName) {
       await alarmPlayer.play(fileName);
     }
-    return true;
+    // iOS can refuse playback without an error, such as during a call.
+    return (await alarmPlayer.getPlayingFileName()) === fileName;
   } catch (error) {
     logger.logError(`Failed to play ${fileName}`, error);
     return false;

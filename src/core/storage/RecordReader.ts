@@ -42,14 +42,15 @@ export class RecordReader {
     );
   }
 
-  /** Returns the valid values of all keys that start with `keyPrefix`. */
+  /** Returns the valid values of all keys that start with `keyPrefix`. Null marks a deleted record. */
   readCollection<Item>(
     keyPrefix: string,
     itemSchema: z.ZodMiniType<Item>,
   ): Item[] {
+    const schema = z.nullable(itemSchema);
     return Object.keys(this.entries)
       .filter(key => key.startsWith(keyPrefix))
-      .flatMap(key => this.readValue(key, itemSchema) ?? []);
+      .flatMap(key => this.readValue(key, schema) ?? []);
   }
 
   private validateValue<Value>(

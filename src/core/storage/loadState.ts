@@ -70,10 +70,9 @@ export async function loadState(store: KeyValueStore): Promise<LoadResult> {
   }
 
   const state = readState(reader);
-  await writeEntries(store, reader.quarantineEntries);
-  const quarantinedCount = new Set([
-    ...quarantineKeys,
-    ...Object.keys(reader.quarantineEntries),
-  ]).size;
-  return { state, quarantinedCount };
+  const newEntries = Object.entries(reader.quarantineEntries).filter(
+    ([key]) => !quarantineKeys.includes(key),
+  );
+  await writeEntries(store, Object.fromEntries(newEntries));
+  return { state, quarantinedCount: quarantineKeys.length + newEntries.length };
 }

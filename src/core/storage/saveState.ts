@@ -25,14 +25,20 @@ function getRecordsByKey(state: StoredState): Map<string, unknown> {
   return records;
 }
 
-/** Writes the records that differ from `savedState` in one transaction, then removes deleted ones. */
+/**
+ * Writes the records that differ from `savedState` in one transaction. A
+ * transaction cannot remove keys, so a deleted record is written as null.
+ * Returns the keys of those records.
+ */
 export async function saveState(
   store: KeyValueStore,
   savedState: StoredState,
   state: StoredState,
-): Promise<void> {
+): Promise<string[]> {
   const savedRecords = getRecordsByKey(savedState);
   const records = getRecordsByKey(state);
+  const deletedKeys = [...savedRecords.keys()].filter(key => !records.has(key));
+  deletedKeys.forEach(key => records.set(key, null));
 
   const entries = await createHistoryEntries(store, state.unsavedSessions);
   records.forEach((record, key) => {
@@ -41,9 +47,5 @@ export async function saveState(
     }
   });
   await writeEntries(store, entries);
-
-  const deletedKeys = [...savedRecords.keys()].filter(key => !records.has(key));
-  if (deletedKeys.length > 0) {
-    await store.removeMany(deletedKeys);
-  }
+  return deletedKeys;
 }
