@@ -1,0 +1,25 @@
+import type { KeyValueStore } from '../../src/core/platform/KeyValueStore';
+
+export class FakeKeyValueStore implements KeyValueStore {
+  readonly entries = new Map<string, string>();
+
+  async getAllKeys(): Promise<string[]> {
+    return [...this.entries.keys()];
+  }
+
+  async getMany(keys: string[]): Promise<Record<string, string | null>> {
+    return Object.fromEntries(
+      keys.map(key => [key, this.entries.get(key) ?? null]),
+    );
+  }
+
+  async setMany(entries: Record<string, string>): Promise<void> {
+    Object.entries(entries).forEach(([key, value]) =>
+      this.entries.set(key, value),
+    );
+  }
+
+  async removeMany(keys: string[]): Promise<void> {
+    keys.forEach(key => this.entries.delete(key));
+  }
+}
