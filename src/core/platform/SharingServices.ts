@@ -2,14 +2,14 @@ import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export interface Sharing {
-  /** Opens the share sheet. Resolves to false if the user dismissed it. */
+  /** Opens the share sheet. `fileName` has no extension. Resolves to false if the user dismissed it. */
   sharePng(pngBase64: string, fileName: string): Promise<boolean>;
-  /** Opens the print dialog. Resolves to false if the user dismissed it. */
+  /** Opens the print dialog. Resolves to false if the user dismissed it, which only iOS reports. */
   printHtml(html: string, jobName: string): Promise<boolean>;
 }
 
 export interface ViewCapture {
-  /** Renders the view to a base64 PNG of the given size in pixels. */
+  /** Renders `view`, which needs `collapsable={false}`, to a base64 PNG of `size` pixels. */
   capturePng(
     view: View,
     size: { width: number; height: number },

@@ -1,0 +1,26 @@
+import type { Sharing } from '../../../src/core/platform/SharingServices';
+
+/** A browser reports the outcome of neither a download nor a print dialog, so both resolve to true. */
+export const browserSharing: Sharing = {
+  async sharePng(pngBase64, fileName) {
+    const link = document.createElement('a');
+    link.href = `data:image/png;base64,${pngBase64}`;
+    link.download = `${fileName}.png`;
+    link.click();
+    return true;
+  },
+
+  async printHtml(html, jobName) {
+    const frame = document.createElement('iframe');
+    frame.hidden = true;
+    frame.title = jobName;
+    frame.srcdoc = html;
+    await new Promise(resolve => {
+      frame.addEventListener('load', resolve);
+      document.body.append(frame);
+    });
+    frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+    frame.contentWindow?.print();
+    return true;
+  },
+};
