@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -10,12 +10,20 @@ import { useAppTheme } from '../../../theme/useAppTheme';
 const FADE_HEIGHT = 48;
 const FADE_GRADIENT_ID = 'paywallHeroFade';
 
+interface PaywallHeroProps {
+  height: number;
+  children: ReactNode;
+}
+
 /** A sunrise behind the header, which fades into the screen's background. */
-export function PaywallHero({ children }: PropsWithChildren): ReactElement {
+export function PaywallHero({
+  height,
+  children,
+}: PaywallHeroProps): ReactElement {
   const { colors } = useAppTheme();
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { height }]}>
       <SkyScene {...skyPresets.paywall} />
       <Svg aria-hidden width="100%" height={FADE_HEIGHT} style={styles.fade}>
         <Defs>
@@ -33,7 +41,6 @@ export function PaywallHero({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   hero: {
-    height: 176,
     marginHorizontal: -spacing.lg,
     marginBottom: -spacing.lg,
   },

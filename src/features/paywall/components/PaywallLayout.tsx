@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Screen } from '../../../components/Screen';
@@ -12,6 +12,11 @@ import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { useAppTheme } from '../../../theme/useAppTheme';
 import { BenefitList } from './BenefitList';
 import { PaywallHero } from './PaywallHero';
+
+/** In a shorter window the benefits follow the plans, so that all plans show without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+const REGULAR_HERO_HEIGHT = 176;
+const COMPACT_HERO_HEIGHT = 136;
 
 interface PaywallLayoutProps {
   headerAction?: ReactNode;
@@ -27,6 +32,7 @@ export function PaywallLayout({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
 
   return (
     <Screen
@@ -34,7 +40,9 @@ export function PaywallLayout({
       contentStyle={{ backgroundColor: colors.background }}
       footer={footer}
     >
-      <PaywallHero>
+      <PaywallHero
+        height={isCompact ? COMPACT_HERO_HEIGHT : REGULAR_HERO_HEIGHT}
+      >
         <ScreenHeader
           leadingAction={{
             icon: 'close',
@@ -52,8 +60,9 @@ export function PaywallLayout({
       >
         {t('paywall.title')}
       </Text>
-      <BenefitList />
+      {!isCompact && <BenefitList />}
       {children}
+      {isCompact && <BenefitList />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { entitlementAtom, nowAtom } from '../../../atoms/stateAtoms';
 import { PillButton } from '../../../components/PillButton';
 import { StatusPill } from '../../../components/StatusPill';
 import { describeEntitlement } from '../../../core/entitlement/describeEntitlement';
+import { skyColors } from '../../../theme/sky';
 import { spacing } from '../../../theme/spacing';
 import type { Checkout } from '../hooks/useCheckout';
 import { useOffers } from '../hooks/useOffers';
@@ -76,5 +77,8 @@ export function UpgradeView({ checkout }: UpgradeViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  restoreButton: { marginEnd: -spacing.sm, paddingHorizontal: spacing.md },
+  restoreButton: {
+    paddingHorizontal: spacing.lg,
+    backgroundColor: skyColors.darkOverlay,
+  },
 });

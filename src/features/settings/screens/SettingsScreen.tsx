@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../components/Screen';
+import { AccountSection } from '../components/AccountSection';
+import { AlarmsSection } from '../components/AlarmsSection';
+import { AppSection } from '../components/AppSection';
+import { SettingsHeader } from '../components/SettingsHeader';
+import { SubscriptionSection } from '../components/SubscriptionSection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={<SettingsHeader title={t('common.settings')} />}>
+      <AccountSection />
+      <SubscriptionSection />
+      <AlarmsSection />
+      <AppSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+export interface LicenseEntry {
+  name: string;
+  /** An SPDX expression. */
+  license: string;
+  copyrights: string[];
+  /** An index into `LicenseCatalog.texts`. */
+  textIndex: number;
+}
+
+/** The shape of licenses.generated.json, which `npm run generate:licenses` writes. */
+export interface LicenseCatalog {
+  entries: LicenseEntry[];
+  texts: string[];
+}

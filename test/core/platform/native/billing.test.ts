@@ -1,0 +1,37 @@
+import { billing } from '../../../../src/core/platform/native/billing';
+
+test('lists the three plans with the trials of the subscriptions', async () => {
+  expect(await billing.getPlans()).toMatchObject([
+    { id: 'yearly', trialDays: 7 },
+    { id: 'monthly', trialDays: 7 },
+    { id: 'lifetime', trialDays: 0 },
+  ]);
+});
+
+test('rejects a purchase as unavailable', async () => {
+  await expect(billing.purchase('yearly')).rejects.toMatchObject({
+    code: 'unavailable',
+  });
+});
+
+test('rejects a restore as unavailable', async () => {
+  await expect(billing.restore()).rejects.toMatchObject({
+    code: 'unavailable',
+  });
+});
+
+test('reports no Pro', async () => {
+  expect((await billing.getEntitlement()).pro).toBe(false);
+});
+
+test.each([
+  ['ios', 'https://apps.apple.com/account/subscriptions'],
+  ['android', 'https://play.google.com/store/account/subscriptions'],
+])('links to the subscriptions page on %s', (platform, expectedUrl) => {
+  jest.resetModules();
+  require('react-native').Platform.OS = platform;
+
+  const adapter = require('../../../../src/core/platform/native/billing');
+
+  expect(adapter.billing.subscriptionsUrl).toBe(expectedUrl);
+});

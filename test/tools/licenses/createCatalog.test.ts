@@ -1,0 +1,41 @@
+import { createCatalog } from '../../../tools/licenses/createCatalog';
+
+const ALPHA = {
+  name: 'alpha',
+  license: 'MIT',
+  text: 'MIT License\n\nCopyright (c) 2020 Alpha\nCopyright 2021 Alpha contributors\n\nPermission is\ngranted.',
+};
+const BETA = {
+  name: 'beta',
+  license: 'MIT',
+  text: 'The MIT License (MIT)\r\n\r\nCopyright © Beta\r\n\r\nPermission is granted.\r\n',
+};
+
+test('stores differently wrapped copies of a license once', () => {
+  expect(createCatalog([ALPHA, BETA]).texts).toEqual([
+    'Permission is granted.',
+  ]);
+});
+
+test('keeps every copyright line with its package', () => {
+  const { entries } = createCatalog([ALPHA, BETA]);
+
+  expect(entries.map(({ copyrights }) => copyrights)).toEqual([
+    ['Copyright (c) 2020 Alpha', 'Copyright 2021 Alpha contributors'],
+    ['Copyright © Beta'],
+  ]);
+});
+
+test('keeps a notice of an unknown form in the license text', () => {
+  const text = 'Copyright Gamma Foundation\n\nPermission is granted.';
+
+  expect(createCatalog([{ ...ALPHA, text }]).texts).toEqual([text]);
+});
+
+test('lists two versions with the same attribution once', () => {
+  expect(createCatalog([ALPHA, { ...ALPHA }]).entries).toHaveLength(1);
+});
+
+test('does not depend on the input order', () => {
+  expect(createCatalog([BETA, ALPHA])).toEqual(createCatalog([ALPHA, BETA]));
+});
