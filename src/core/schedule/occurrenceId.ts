@@ -2,14 +2,14 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Alarm } from '../../models/Alarm';
 import type { TestAlarm } from '../../models/TestAlarm';
-import { getLocalDate, getLocalTime } from '../time/wallClock';
+import { getLocalDate, getLocalTime, parseTime } from '../time/wallClock';
 
 /** The local date that an occurrence belongs to, even if a DST gap moved it past midnight. */
 export function getOccurrenceDate(
   alarm: Pick<Alarm, 'time'>,
   instant: Date,
 ): string {
-  const isPastMidnight = getLocalTime(instant) < alarm.time;
+  const isPastMidnight = instant.getHours() < parseTime(alarm.time).hour;
   return getLocalDate(isPastMidnight ? subDays(instant, 1) : instant);
 }
 

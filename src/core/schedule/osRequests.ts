@@ -20,12 +20,26 @@ interface NotificationOptions {
   isAlarmSilent: boolean;
 }
 
+type AlarmText = Pick<AlarmContent, 'title' | 'body'>;
+
+/** Every reconcile needs these few texts for each alarm and trigger, and i18next is slow. */
+const defaultTextCache = new Map<string, AlarmText>();
+
+function getDefaultText({ taskType, jumpGoal }: AlarmSummary): AlarmText {
+  const cacheKey = `${i18n.language}/${taskType}/${jumpGoal}`;
+  const text = defaultTextCache.get(cacheKey) ?? {
+    title: i18n.t('notifications.alarmTitle'),
+    body: i18n.t(`tasks.${taskType}.prompt`, { jumpGoal }),
+  };
+  defaultTextCache.set(cacheKey, text);
+  return text;
+}
+
 function createAlarmContent(summary: AlarmSummary): AlarmContent {
+  const { title, body } = getDefaultText(summary);
   return {
-    title: summary.label || i18n.t('notifications.alarmTitle'),
-    body: i18n.t(`tasks.${summary.taskType}.prompt`, {
-      jumpGoal: summary.jumpGoal,
-    }),
+    title: summary.label || title,
+    body,
     soundFileName: SOUNDS[summary.soundId].fileName,
   };
 }

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns/subDays';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Alarm } from '../../models/Alarm';
 import type { OpenSession } from '../../models/Session';
@@ -12,12 +12,12 @@ import { createAlarmSession, createTestSession } from './createSession';
 import { compareSessions } from './sessionLists';
 
 /** Bounds the missed sessions of a repeating alarm after a long absence or a clock jump. */
-const MAX_LOOKBACK_DAYS = 31;
+const MAX_LOOKBACK_MS = 31 * millisecondsInDay;
 
 function getElapsedOccurrences(alarm: Alarm, now: Date): Date[] {
-  const lookbackStart = isOnceOnly(alarm)
-    ? new Date(0)
-    : subDays(now, MAX_LOOKBACK_DAYS);
+  const lookbackStart = new Date(
+    isOnceOnly(alarm) ? 0 : now.getTime() - MAX_LOOKBACK_MS,
+  );
   const instants: Date[] = [];
   let instant = getArmedOccurrences(alarm, lookbackStart, 1).at(0);
   while (instant && instant <= now) {
