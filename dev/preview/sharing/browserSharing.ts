@@ -5,7 +5,7 @@ export const browserSharing: Sharing = {
   async sharePng(pngBase64, fileName) {
     const link = document.createElement('a');
     link.href = `data:image/png;base64,${pngBase64}`;
-    link.download = `${fileName}.png`;
+    link.download = fileName;
     link.click();
     return true;
   },

@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export interface Sharing {
-  /** Opens the share sheet. `fileName` has no extension. Resolves to false if the user dismissed it. */
+  /** Opens the share sheet. `fileName` ends in `.png`. Resolves to false if the user dismissed it. */
   sharePng(pngBase64: string, fileName: string): Promise<boolean>;
   /** Opens the print dialog. Resolves to false if the user dismissed it, which only iOS reports. */
   printHtml(html: string, jobName: string): Promise<boolean>;

@@ -9,8 +9,8 @@ export const sharing: Sharing = {
       url: `data:image/png;base64,${pngBase64}`,
       type: 'image/png',
       // Android appends the extension to `filename`. iOS prefers `filenames` and appends none.
-      filename: fileName,
-      filenames: [`${fileName}.png`],
+      filename: fileName.replace(/\.png$/, ''),
+      filenames: [fileName],
       // The library's Android file provider does not cover its default, the external cache.
       useInternalStorage: true,
       failOnCancel: false,

@@ -28,7 +28,7 @@ describe.each(PLATFORMS)('sharePng on %s', platform => {
       const { sharing, open } = setUpSharing(platform);
       open.mockResolvedValue({ success, message: '' });
 
-      await expect(sharing.sharePng('cG5n', 'card')).resolves.toBe(success);
+      await expect(sharing.sharePng('cG5n', 'card.png')).resolves.toBe(success);
     },
   );
 
@@ -36,7 +36,7 @@ describe.each(PLATFORMS)('sharePng on %s', platform => {
     const { sharing, open } = setUpSharing(platform);
     open.mockRejectedValue(new Error('No activity'));
 
-    await expect(sharing.sharePng('cG5n', 'card')).rejects.toThrow(
+    await expect(sharing.sharePng('cG5n', 'card.png')).rejects.toThrow(
       'No activity',
     );
   });
@@ -46,7 +46,7 @@ describe('sharePng', () => {
   it('gives iOS a data URI and a file name with its extension', async () => {
     const { sharing, open } = setUpSharing('ios');
 
-    await sharing.sharePng('cG5n', 'card');
+    await sharing.sharePng('cG5n', 'card.png');
 
     expect(open.mock.lastCall).toMatchObject([
       { urls: ['data:image/png;base64,cG5n'], filenames: ['card.png'] },
@@ -56,7 +56,7 @@ describe('sharePng', () => {
   it('gives Android a data URI and a file name without its extension', async () => {
     const { sharing, open } = setUpSharing('android');
 
-    await sharing.sharePng('cG5n', 'card');
+    await sharing.sharePng('cG5n', 'card.png');
 
     expect(open.mock.lastCall).toMatchObject([
       {
@@ -70,7 +70,7 @@ describe('sharePng', () => {
   it("writes to Android's internal cache", async () => {
     const { sharing, open } = setUpSharing('android');
 
-    await sharing.sharePng('cG5n', 'card');
+    await sharing.sharePng('cG5n', 'card.png');
 
     expect(open.mock.lastCall).toMatchObject([{ useInternalStorage: true }]);
   });
