@@ -9,17 +9,18 @@ function getMonthKey({ localDate }: Session): string {
   return KEY_PREFIXES.sessions + localDate.slice(0, 'yyyy-MM'.length);
 }
 
-/** Loads all closed sessions, month by month. */
+/** Loads all closed sessions, one month a read, so that validation never blocks a frame. */
 export async function loadHistory(store: KeyValueStore): Promise<Session[]> {
   const keys = await store.getAllKeys();
   const monthKeys = keys
     .filter(key => key.startsWith(KEY_PREFIXES.sessions))
     .sort();
-  const reader = new RecordReader(await store.getMany(monthKeys));
-  const sessions = monthKeys.flatMap(key =>
-    reader.readList(key, sessionSchema),
-  );
-  await writeEntries(store, reader.quarantineEntries);
+  const sessions: Session[] = [];
+  for (const key of monthKeys) {
+    const reader = new RecordReader(await store.getMany([key]));
+    sessions.push(...reader.readList(key, sessionSchema));
+    await writeEntries(store, reader.quarantineEntries);
+  }
   return sessions;
 }
 
