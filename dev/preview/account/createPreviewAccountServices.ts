@@ -5,9 +5,11 @@ import { popupBrowser } from './popupBrowser';
 
 export const PREVIEW_API_BASE_URL = 'http://localhost:8080';
 
+/** The page's `?accounts=off` simulates a build that has no server address. */
 export function createPreviewAccountServices(): AccountServices {
+  const query = new URLSearchParams(window.location.search);
   return {
-    apiBaseUrl: PREVIEW_API_BASE_URL,
+    apiBaseUrl: query.get('accounts') === 'off' ? null : PREVIEW_API_BASE_URL,
     network,
     keychain: localStorageKeychain,
     authorizationBrowser: popupBrowser,

@@ -26,6 +26,9 @@ export function CodeStep({
 }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const entry = useCodeEntry(email);
+  const isCodeRejected =
+    hasErrorCode(entry.error, 'invalid_code') ||
+    hasErrorCode(entry.error, 'too_many_attempts');
 
   return (
     <>
@@ -35,10 +38,7 @@ export function CodeStep({
       </StepHeading>
       <CodeInput
         code={entry.code}
-        isInvalid={
-          hasErrorCode(entry.error, 'invalid_code') ||
-          hasErrorCode(entry.error, 'too_many_attempts')
-        }
+        isInvalid={isCodeRejected}
         onChangeText={entry.changeCode}
       />
       {entry.error && (
@@ -47,7 +47,7 @@ export function CodeStep({
       <PillButton
         label={t('account.code.submit')}
         loading={entry.isVerifying}
-        disabled={entry.code.length < CODE_LENGTH}
+        disabled={entry.code.length < CODE_LENGTH || isCodeRejected}
         onPress={entry.verifyCode}
         style={styles.submitButton}
       />

@@ -7,6 +7,7 @@ import { AppMark } from '../../../components/AppMark';
 import { InlineError } from '../../../components/InlineError';
 import { PillButton } from '../../../components/PillButton';
 import { TextField } from '../../../components/TextField';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useProviderSignIn } from '../hooks/useProviderSignIn';
 import { useRequestCode } from '../hooks/useRequestCode';
@@ -21,6 +22,7 @@ export function MethodStep(): ReactElement {
   const providerSignIn = useProviderSignIn();
   const codeRequest = useRequestCode();
   const isBusy = providerSignIn.isPending || codeRequest.isPending;
+  const isShortWindow = useIsShortWindow();
   // Only the email form fits above the keyboard of a small phone.
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -44,7 +46,7 @@ export function MethodStep(): ReactElement {
         <StepHeading title={t('account.signIn.title')} />
       ) : (
         <>
-          <AppMark />
+          {!isShortWindow && <AppMark />}
           <StepHeading title={t('account.signIn.title')}>
             {t('account.signIn.body')}
           </StepHeading>

@@ -24,7 +24,13 @@ export function SignInScreen(): ReactElement {
   }
 
   // Every way back, the system's included, leads from the code step to the first step.
-  usePreventRemove(isEnteringCode && !isSignedIn, closeCodeStep);
+  usePreventRemove(isEnteringCode && !isSignedIn, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') {
+      closeCodeStep();
+    } else {
+      navigation.dispatch(action);
+    }
+  });
   useReturnToSettings(isSignedIn);
 
   return (
