@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { skyPalettes } from '../theme/sky';
 import { spacing } from '../theme/spacing';
 import { Screen } from './Screen';
+import { OUTER_HALO_RADIUS } from './sky/skyGeometry';
 import type { SkyComposition } from './sky/skyPresets';
 import { SkyScene } from './SkyScene';
 
@@ -36,9 +37,14 @@ export function HorizonScreen({
   groundContent,
   footer,
 }: HorizonScreenProps): ReactElement {
-  const hillHeight = useWindowDimensions().width * HILL_HEIGHT_RATIO;
+  const { width } = useWindowDimensions();
+  const hillHeight = width * HILL_HEIGHT_RATIO;
+  const haloRadius = width * composition.sunRadiusRatio * OUTER_HALO_RADIUS;
+  const minSkyHeight = haloRadius / (1 - sunAltitudeRatio);
   const { gradient, nearHill } = skyPalettes[composition.sky];
   const groundColorStyle = { backgroundColor: nearHill };
+  // Content that continues under the footer fades out, which shows that it scrolls.
+  const fadeStyle = { boxShadow: `0 -6px 8px 4px ${nearHill}` };
 
   return (
     <Screen
@@ -49,7 +55,7 @@ export function HorizonScreen({
       }
       footer={footer}
       contentStyle={styles.content}
-      footerStyle={[styles.footer, groundColorStyle]}
+      footerStyle={[styles.footer, groundColorStyle, fadeStyle]}
     >
       <View
         style={[
@@ -58,7 +64,7 @@ export function HorizonScreen({
           { paddingBottom: hillHeight },
         ]}
       >
-        <View style={styles.sky}>
+        <View style={[styles.sky, { minHeight: minSkyHeight }]}>
           <View style={styles.scene}>
             <SkyScene
               {...composition}
@@ -78,13 +84,18 @@ const styles = StyleSheet.create({
   upperHalf: { height: '50%' },
   content: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
   scenery: { flexGrow: 1, overflow: 'hidden' },
-  sky: { flexGrow: 1, minHeight: 160 },
+  sky: { flexGrow: 1 },
   scene: {
     position: 'absolute',
     width: '100%',
     height: `${SCENE_HEIGHT_RATIO * 100}%`,
   },
-  // The overlap hides a seam where the edge falls between two pixels.
-  ground: { marginTop: -1, paddingHorizontal: spacing.xl },
+  ground: {
+    minHeight: spacing.lg,
+    // The overlap hides a seam where the edge falls between two pixels.
+    marginTop: -1,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
   footer: { paddingHorizontal: spacing.xl },
 });

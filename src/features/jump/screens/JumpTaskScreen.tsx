@@ -6,18 +6,18 @@ import { interpolate } from 'react-native-reanimated';
 
 import { HorizonScreen } from '../../../components/HorizonScreen';
 import { PillButton } from '../../../components/PillButton';
+import { StatusPill } from '../../../components/StatusPill';
 import type { TaskProps } from '../../../components/task/TaskDescriptor';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { spacing } from '../../../theme/spacing';
 import { JumpCounter } from '../components/JumpCounter';
 import { JumpHeader } from '../components/JumpHeader';
-import { RejectionMessage } from '../components/RejectionMessage';
 import { SensorFailureCard } from '../components/SensorFailureCard';
 import { useJumpTask } from '../hooks/useJumpTask';
 import { getJumpStage } from '../services/jumpStage';
 
 /** The sun's altitude before the first jump and after the last one. */
-const SUN_ALTITUDE_RANGE = [-0.045, 0.11];
+const SUN_ALTITUDE_RANGE = [-0.03, 0.11];
 /** Keeps every heading on one line, so that the counter does not move when it changes. */
 const MAX_STAGE_FONT_SCALE = 1.3;
 
@@ -62,7 +62,7 @@ export function JumpTaskScreen(props: TaskProps<'jump'>): ReactElement {
       }
     >
       <JumpHeader difficulty={task.difficulty} exitAction={exitAction} />
-      <View style={[styles.content, isShortWindow && styles.compactContent]}>
+      <View style={styles.content}>
         {hasSensorFailed ? (
           <SensorFailureCard />
         ) : (
@@ -76,8 +76,17 @@ export function JumpTaskScreen(props: TaskProps<'jump'>): ReactElement {
               {t(`jump.heading.${getJumpStage(jumpsCounted, task.jumpGoal)}`)}
             </Text>
             <JumpCounter jumpsCounted={jumpsCounted} jumpGoal={task.jumpGoal} />
-            <RejectionMessage isVisible={isRejectionVisible} />
           </>
+        )}
+      </View>
+      <View style={[styles.sunArea, isShortWindow && styles.compactSunArea]}>
+        {isRejectionVisible && (
+          <StatusPill
+            tone="sky"
+            size={isShortWindow ? 'regular' : 'large'}
+            icon="alert-circle-outline"
+            label={t('jump.rejected')}
+          />
         )}
       </View>
     </HorizonScreen>
@@ -85,17 +94,28 @@ export function JumpTaskScreen(props: TaskProps<'jump'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The bottom padding is the space into which the sun rises.
   content: {
     flexGrow: 1,
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: 112,
+    paddingVertical: spacing.sm,
   },
-  compactContent: { gap: spacing.md, paddingBottom: 64 },
   heading: { textAlign: 'center' },
-  advice: { padding: spacing.lg, textAlign: 'center' },
-  compactAdvice: { paddingHorizontal: 0, paddingTop: spacing.xs },
+  // Each height fits the rejection message at 200% text size, so the counter never moves.
+  sunArea: {
+    flexGrow: 2,
+    height: 128,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  compactSunArea: { height: 104 },
+  advice: {
+    alignSelf: 'center',
+    maxWidth: 320,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    textAlign: 'center',
+  },
+  compactAdvice: { paddingTop: spacing.sm },
 });

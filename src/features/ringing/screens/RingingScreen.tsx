@@ -15,12 +15,10 @@ import { StatusPill } from '../../../components/StatusPill';
 import { TimeText } from '../../../components/TimeText';
 import { formatTimeParts } from '../../../core/time/formatting';
 import { getLocalTime } from '../../../core/time/wallClock';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { OpenSession } from '../../../models/Session';
 import { spacing } from '../../../theme/spacing';
-import {
-  fontFamilies,
-  MAX_HEADING_FONT_SCALE,
-} from '../../../theme/typography';
+import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { PulsingButton } from '../components/PulsingButton';
 import { TaskPrompt } from '../components/TaskPrompt';
 import { useRingingStatuses } from '../hooks/useRingingStatuses';
@@ -43,6 +41,7 @@ export function RingingScreen({
   const { t } = useTranslation();
   const now = useAtomValue(nowAtom);
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
+  const isShortWindow = useIsShortWindow();
   const statuses = useRingingStatuses(session);
 
   return (
@@ -70,7 +69,7 @@ export function RingingScreen({
         <Text
           role="heading"
           maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-          style={styles.label}
+          style={[styles.label, isShortWindow && styles.compactLabel]}
         >
           {session.label || t('ringing.defaultLabel')}
         </Text>
@@ -86,15 +85,20 @@ export function RingingScreen({
 }
 
 const styles = StyleSheet.create({
-  topSpacer: { flexGrow: 1, height: spacing.lg },
-  sunSpacer: { flexGrow: 3, height: 56 },
+  topSpacer: { flexGrow: 1, height: spacing.sm },
+  sunSpacer: { flexGrow: 3, height: spacing.xxl },
   content: { alignItems: 'center', paddingHorizontal: spacing.lg },
   date: { fontSize: 18, textAlign: 'center' },
   label: {
     maxWidth: '100%',
-    fontFamily: fontFamilies.regular,
     fontSize: 28,
     textAlign: 'center',
   },
-  statuses: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.lg },
+  compactLabel: { fontSize: 22 },
+  statuses: {
+    alignSelf: 'stretch',
+    minHeight: spacing.lg,
+    gap: spacing.sm,
+    marginTop: spacing.md,
+  },
 });

@@ -4,9 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { draftAtom } from '../../../atoms/draftAtoms';
-import type { ComponentAction } from '../../../components/ComponentAction';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
 import { TaskPractice } from '../../../components/task/TaskPractice';
 import { getDraftTask } from '../../../core/alarm/drafts';
 
@@ -15,31 +12,19 @@ const draftTaskAtom = atom(get => {
   return draft && getDraftTask(draft);
 });
 
-export function TaskPracticeScreen(): ReactElement {
+export function TaskPracticeScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
   const task = useAtomValue(draftTaskAtom);
-  const closeAction: ComponentAction = {
-    label: t('common.close'),
-    icon: 'close',
-    onPress: goBack,
-  };
 
+  // The editor validates the draft first, so it lacks a task only while this screen closes.
   if (task === null) {
-    return (
-      <Screen>
-        <EmptyState
-          title={t('ringing.practice.noTaskTitle')}
-          body={t('ringing.practice.noTaskBody')}
-          action={closeAction}
-        />
-      </Screen>
-    );
+    return null;
   }
   return (
     <TaskPractice
       task={task}
-      exitAction={closeAction}
+      exitAction={{ label: t('common.close'), icon: 'close', onPress: goBack }}
       success={{
         title: t('ringing.practice.successTitle'),
         body: t(`ringing.practice.successBody.${task.type}`),
