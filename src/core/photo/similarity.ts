@@ -1,7 +1,7 @@
 export const MATCH_THRESHOLD = 0.85;
 
-/** Unrelated scenes score about 0.72, so a meter that started at 0 would always look nearly full. */
-const METER_MIN_SIMILARITY = 0.65;
+/** Unrelated scenes score about 0.75, so a meter that started at 0 would always look nearly full. */
+const METER_MIN_SIMILARITY = 0.7;
 
 export function getCosineSimilarity(
   first: readonly number[],
