@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 	validator "github.com/oapi-codegen/echo-middleware"
@@ -43,8 +42,8 @@ func buildMiddleware(requestTimeout time.Duration, logger *slog.Logger) ([]echo.
 			ErrorHandler: func(err error, _ echo.Context) error { return err },
 		}),
 		validator.OapiRequestValidatorWithOptions(contract, &validator.Options{
-			// account.Service verifies the session token.
-			Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+			// The only input of /me is the session token, which account.Service verifies.
+			Skipper: func(c echo.Context) bool { return c.Path() == "/me" },
 		}),
 	}, nil
 }

@@ -22,8 +22,9 @@ const maxConnectionLifetime = 30 * time.Minute
 
 // Store implements account.ProfileStore.
 type Store struct {
-	orm  *gorm.DB
-	pool *sql.DB
+	orm    *gorm.DB
+	pool   *sql.DB
+	loader *profileLoader
 }
 
 // Open connects to databaseURL and applies the pending migrations.
@@ -50,7 +51,9 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*Store, 
 	if err := applyMigrations(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate PostgreSQL: %w", err), pool.Close())
 	}
-	return &Store{orm: orm, pool: pool}, nil
+	store := &Store{orm: orm, pool: pool}
+	store.loader = store.newProfileLoader()
+	return store, nil
 }
 
 // Ping checks that PostgreSQL responds.

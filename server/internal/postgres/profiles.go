@@ -2,7 +2,6 @@ package postgres
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -55,19 +54,6 @@ func (s *Store) Upsert(ctx context.Context, identity account.Identity) (account.
 		return account.Profile{}, wrapError("upsert profile", err)
 	}
 	return row.toProfile(), nil
-}
-
-// Find returns the profile of userID, unless it is erased.
-func (s *Store) Find(ctx context.Context, userID uuid.UUID) (account.Profile, bool, error) {
-	var row profileRow
-	err := s.orm.WithContext(ctx).Take(&row, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return account.Profile{}, false, nil
-	}
-	if err != nil {
-		return account.Profile{}, false, wrapError("find profile", err)
-	}
-	return row.toProfile(), true, nil
 }
 
 // Erase clears the personal fields of userID and marks its row as deleted.
