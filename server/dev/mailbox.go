@@ -19,8 +19,8 @@ type mailbox struct {
 }
 
 func (m *mailbox) SendCode(_ context.Context, address, code string) error {
-	_, err := fmt.Fprintf(m.output, "Sign-in code for %s: %s\n", address, code)
 	m.latestCodes.Store(address, code)
+	_, err := fmt.Fprintf(m.output, "Sign-in code for %s: %s\n", address, code)
 	return err
 }
 

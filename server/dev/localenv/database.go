@@ -33,8 +33,9 @@ func GenerateName(prefix string) string {
 // exists, and returns its URL.
 func CreateDatabase(ctx context.Context, name string) (string, error) {
 	databaseURL, err := url.Parse(getAdminURL())
-	if err != nil || !strings.HasPrefix(databaseURL.Scheme, "postgres") {
-		return "", errors.New("DATABASE_URL must be a PostgreSQL URL: postgres://user:password@host:port/database")
+	// A dbname parameter would override the path that selects the new database.
+	if err != nil || !strings.HasPrefix(databaseURL.Scheme, "postgres") || databaseURL.Query().Has("dbname") {
+		return "", errors.New("DATABASE_URL must be a PostgreSQL URL of the form postgres://user:password@host:port/database")
 	}
 	conn, err := connectAsAdmin(ctx)
 	if err != nil {

@@ -14,9 +14,9 @@ import (
 )
 
 var (
-	//go:embed *.html
+	//go:embed *.gohtml
 	templateFiles embed.FS
-	templates     = template.Must(template.ParseFS(templateFiles, "*.html"))
+	templates     = template.Must(template.ParseFS(templateFiles, "*.gohtml"))
 
 	testLogins = []login{
 		{Name: "Test Sleeper", Email: "sleeper@example.com"},
@@ -51,7 +51,7 @@ func (i *Issuer) serveLoginPage(c echo.Context) error {
 	if i.isApple() {
 		providerName = "Apple"
 	}
-	return renderPage(c, "login.html", map[string]any{"ProviderName": providerName, "Logins": testLogins})
+	return renderPage(c, "login.gohtml", map[string]any{"ProviderName": providerName, "Logins": testLogins})
 }
 
 func (i *Issuer) submitLogin(c echo.Context) error {
@@ -72,7 +72,7 @@ func (i *Issuer) submitLogin(c echo.Context) error {
 	}
 
 	if i.isApple() {
-		return renderPage(c, "form_post.html", map[string]any{"Action": i.getCallbackURL(), "Fields": response})
+		return renderPage(c, "form_post.gohtml", map[string]any{"Action": i.getCallbackURL(), "Fields": response})
 	}
 	return c.Redirect(http.StatusSeeOther, i.getCallbackURL()+"?"+response.Encode())
 }

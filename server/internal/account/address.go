@@ -3,6 +3,7 @@ package account
 import (
 	"net/mail"
 	"strings"
+	"unicode"
 )
 
 // RFC 5321 limits a path to 256 bytes, including two angle brackets.
@@ -14,6 +15,10 @@ func NormalizeAddress(input string) (string, error) {
 	address := strings.ToLower(strings.TrimSpace(input))
 	parsed, err := mail.ParseAddress(address)
 	if err != nil || parsed.Address != address || len(address) > maxAddressBytes {
+		return "", ErrInvalidEmail
+	}
+	// net/mail accepts any non-ASCII rune, including invisible ones.
+	if strings.ContainsFunc(address, func(r rune) bool { return !unicode.IsPrint(r) }) {
 		return "", ErrInvalidEmail
 	}
 	_, domain, _ := strings.Cut(address, "@")

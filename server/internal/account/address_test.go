@@ -44,6 +44,7 @@ func TestNormalizeAddressRejectsInvalidAddresses(t *testing.T) {
 		"two addresses":      "a@example.com, b@example.com",
 		"line break":         "a@example.com\r\nbcc: b@example.com",
 		"NUL byte":           "a\x00@example.com",
+		"zero-width space":   "sleeper@example.com\u200b",
 		"255 bytes":          buildAddress(255),
 	}
 	for name, input := range cases {

@@ -29,7 +29,13 @@ func LoadServer(environment map[string]string) (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
-	return cfg, errors.Join(cfg.validatePublicURL(), cfg.App.validate(), cfg.SMTP.validate(), cfg.Apple.validate(), cfg.Google.validate())
+	return cfg, errors.Join(
+		cfg.validatePublicURL(),
+		cfg.App.validate(),
+		cfg.SMTP.validate(),
+		cfg.Apple.validate(),
+		cfg.Google.validate(),
+	)
 }
 
 func (c *Server) validatePublicURL() error {

@@ -18,11 +18,11 @@ import (
 const minPermanentReplyCode = 500
 
 var (
-	//go:embed code.txt code.html
+	//go:embed code.txt code.gohtml
 	templateFiles embed.FS
 
 	textTemplate = texttemplate.Must(texttemplate.ParseFS(templateFiles, "code.txt"))
-	htmlTemplate = htmltemplate.Must(htmltemplate.ParseFS(templateFiles, "code.html"))
+	htmlTemplate = htmltemplate.Must(htmltemplate.ParseFS(templateFiles, "code.gohtml"))
 )
 
 // Mailer implements account.Mailer.
@@ -62,7 +62,8 @@ func (m *Mailer) SendCode(ctx context.Context, address, code string) error {
 	if err := message.To(address); err != nil {
 		return account.ErrRecipientRejected
 	}
-	if err := m.client.DialAndSendWithContext(ctx, message); err != nil {
+	// An error after delivery, such as a failed QUIT, must not cause a second mail.
+	if err := m.client.DialAndSendWithContext(ctx, message); err != nil && !message.IsDelivered() {
 		return fmt.Errorf("send mail: %w", redactError(err))
 	}
 	return nil

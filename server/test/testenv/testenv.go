@@ -4,6 +4,7 @@ package testenv
 import (
 	"context"
 	"net"
+	"strings"
 	"testing"
 	"time"
 
@@ -75,11 +76,13 @@ func (s *Storage) unregisterQueues(t *testing.T) {
 	t.Helper()
 	const registryKey = "asynq:queues"
 	ctx := context.Background()
-	queues := s.Redis.SScan(ctx, registryKey, 0, s.Name+"*", 0).Iterator()
-	for queues.Next(ctx) {
-		require.NoError(t, s.Redis.SRem(ctx, registryKey, queues.Val()).Err())
+	queues, err := s.Redis.SMembers(ctx, registryKey).Result()
+	require.NoError(t, err)
+	for _, queue := range queues {
+		if strings.HasPrefix(queue, s.Name) {
+			require.NoError(t, s.Redis.SRem(ctx, registryKey, queue).Err())
+		}
 	}
-	require.NoError(t, queues.Err())
 }
 
 // WaitUntil polls condition and fails the test after Timeout.
