@@ -37,22 +37,24 @@ export function readPackageAttribution({
 }
 
 export function readAssetAttributions(projectRoot: string): Attribution[] {
-  const fontLicensePath = path.join(projectRoot, 'assets/fonts/OFL.txt');
+  function readAsset(assetPath: string): string {
+    return readFileSync(path.join(projectRoot, 'assets', assetPath), 'utf8');
+  }
+
   return [
     {
       name: 'Outfit font',
       license: 'OFL-1.1',
-      text: readFileSync(fontLicensePath, 'utf8'),
+      text: readAsset('fonts/OFL.txt'),
     },
     createStandardAttribution(
       'Material Design Icons font',
       'Apache-2.0',
       'Pictogrammers',
     ),
-    createStandardAttribution(
-      'Photo model (modified from COCO-SSD)',
-      'Apache-2.0',
-      'Google LLC',
-    ),
+    {
+      ...createStandardAttribution('Photo model', 'Apache-2.0', 'Google LLC'),
+      notice: readAsset('models/NOTICE'),
+    },
   ];
 }

@@ -6,6 +6,8 @@ export interface Attribution {
   license: string;
   /** The full license, copyright lines included. */
   text: string;
+  /** The contents of a NOTICE file. */
+  notice?: string;
 }
 
 /** A notice in any other form stays in the license text, so none is lost. */
@@ -16,15 +18,19 @@ function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** Removes what differs between copies of one license: holders, title and line wrapping. */
-export function extractTerms(text: string): string {
+function unwrapParagraphs(text: string): string {
   return text
-    .replace(COPYRIGHT_LINE_PATTERN, '')
-    .replace(MIT_TITLE_PATTERN, '')
     .split(/\n\s*\n/)
     .map(collapseWhitespace)
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** Removes what differs between copies of one license: holders, title and line wrapping. */
+export function extractTerms(text: string): string {
+  return unwrapParagraphs(
+    text.replace(COPYRIGHT_LINE_PATTERN, '').replace(MIT_TITLE_PATTERN, ''),
+  );
 }
 
 /** Sorts `attributions` by name and stores each distinct license text once. */
@@ -41,12 +47,13 @@ export function createCatalog(attributions: Attribution[]): LicenseCatalog {
   ];
 
   return {
-    entries: sortedAttributions.map(({ name, license, text }) => ({
+    entries: sortedAttributions.map(({ name, license, text, notice }) => ({
       name,
       license,
       copyrights: (text.match(COPYRIGHT_LINE_PATTERN) ?? []).map(
         collapseWhitespace,
       ),
+      notice: notice && unwrapParagraphs(notice),
       textIndex: texts.indexOf(extractTerms(text)),
     })),
     texts,

@@ -11,7 +11,7 @@ import {
   buildSession,
   buildSettings,
 } from '../../support/builders';
-import type { RenderedApp } from '../../support/renderApp';
+import { type RenderedApp, runAndSettle } from '../../support/renderApp';
 import {
   readStoredState,
   renderSettings,
@@ -29,16 +29,20 @@ const STORED_DATA = {
   settings: buildSettings({ theme: 'dark' }),
 };
 
-async function deleteLocalData(app: RenderedApp) {
+async function answerDeleteDialog(app: RenderedApp, answer: string) {
   await app.press('Delete all local data');
-  await app.press('Delete');
+  await app.press(answer);
+  // The answer takes effect after the dialog's exit animation.
+  while (screen.queryByText('Delete all local data?')) {
+    await runAndSettle();
+  }
+  await runAndSettle();
 }
 
 test('Cancel deletes nothing', async () => {
   const app = await renderSettings(STORED_DATA);
-  await app.press('Delete all local data');
 
-  await app.press('Cancel');
+  await answerDeleteDialog(app, 'Cancel');
 
   expect((await readStoredState(app)).alarms).toHaveLength(2);
 });
@@ -46,7 +50,7 @@ test('Cancel deletes nothing', async () => {
 test('removes alarms, history, photos and codes', async () => {
   const app = await renderSettings(STORED_DATA);
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   const keys = await app.device.keyValueStore.getAllKeys();
   const recordKeys = keys.filter(key =>
@@ -59,7 +63,7 @@ test('removes alarms, history, photos and codes', async () => {
 test('cancels everything scheduled', async () => {
   const app = await renderSettings(STORED_DATA);
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   expect(app.device.alarmScheduler.pendingTriggers).toEqual([]);
   expect(app.device.systemAlarm.schedule.rules).toEqual([]);
@@ -68,7 +72,7 @@ test('cancels everything scheduled', async () => {
 test('resets the settings and returns to onboarding', async () => {
   const app = await renderSettings(STORED_DATA);
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   expect((await readStoredState(app)).settings).toEqual(DEFAULT_SETTINGS);
   expect(screen.getByRole('heading', { name: /No snooze/ })).toBeVisible();
@@ -78,7 +82,7 @@ test('removes the session token', async () => {
   const app = await renderSettings();
   await app.device.keychain.writeSecret('session-token');
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   expect(await app.device.keychain.readSecret()).toBeNull();
 });
@@ -90,7 +94,7 @@ test('keeps the start date of a used trial', async () => {
   };
   const app = await renderSettings({ entitlement });
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   expect((await readStoredState(app)).entitlement).toEqual(entitlement);
 });
@@ -98,7 +102,7 @@ test('keeps the start date of a used trial', async () => {
 test('reads a purchase from the store again', async () => {
   const app = await renderSettings(STORED_DATA);
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   expect((await readStoredState(app)).entitlement.source).toBe('lifetime');
 });
@@ -109,7 +113,7 @@ test('a storage failure is reported and keeps the alarms', async () => {
     .spyOn(app.device.keyValueStore, 'setMany')
     .mockRejectedValueOnce(new Error('Disk full'));
 
-  await deleteLocalData(app);
+  await answerDeleteDialog(app, 'Delete');
 
   expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
   expect((await readStoredState(app)).alarms).toHaveLength(2);

@@ -39,3 +39,9 @@ test('lists two versions with the same attribution once', () => {
 test('does not depend on the input order', () => {
   expect(createCatalog([BETA, ALPHA])).toEqual(createCatalog([ALPHA, BETA]));
 });
+
+test('keeps a NOTICE with its entry', () => {
+  const { entries } = createCatalog([{ ...ALPHA, notice: 'Layers\nremoved.' }]);
+
+  expect(entries[0].notice).toBe('Layers removed.');
+});

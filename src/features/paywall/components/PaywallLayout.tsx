@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { skyPresets } from '../../../components/sky/skyPresets';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { skyPalettes } from '../../../theme/sky';
 import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { useAppTheme } from '../../../theme/useAppTheme';
 import { BenefitList } from './BenefitList';
 import { PaywallHero } from './PaywallHero';
 
-/** In a shorter window the benefits follow the plans, so that all plans show without scrolling. */
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
 const REGULAR_HERO_HEIGHT = 176;
 const COMPACT_HERO_HEIGHT = 136;
 
@@ -32,7 +31,8 @@ export function PaywallLayout({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // In a short window the benefits come last, so that all plans show without scrolling.
+  const isCompact = useIsShortWindow();
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signOutAtom } from '../../../atoms/accountAtoms';
@@ -7,6 +7,7 @@ import { refreshEntitlementAtom } from '../../../atoms/billingActions';
 import { eraseAlarmDataAtom } from '../../../atoms/settingsActions';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useReportError } from '../../../hooks/useReportError';
 
 export function DeleteDataRow(): ReactElement {
@@ -15,19 +16,24 @@ export function DeleteDataRow(): ReactElement {
   const eraseAlarmData = useSetAtom(eraseAlarmDataAtom);
   const signOut = useSetAtom(signOutAtom);
   const refreshEntitlement = useSetAtom(refreshEntitlementAtom);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { dialogProps, requestConfirmation } = useConfirmation();
 
   async function deleteLocalData(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.deleteData.title'),
+      body: t('settings.deleteData.body'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
     // Erasing leaves Settings, so sign-out goes first: after a failure the user can still retry here.
     await signOut();
     await eraseAlarmData();
     // A purchase belongs to the store account, so it comes back.
     await refreshEntitlement();
-  }
-
-  function handleConfirm(): void {
-    setIsConfirming(false);
-    deleteLocalData().catch(reportError);
   }
 
   return (
@@ -36,18 +42,11 @@ export function DeleteDataRow(): ReactElement {
         destructive
         icon="delete-outline"
         title={t('settings.deleteData.row')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => {
+          deleteLocalData().catch(reportError);
+        }}
       />
-      <ConfirmDialog
-        destructive
-        visible={isConfirming}
-        title={t('settings.deleteData.title')}
-        body={t('settings.deleteData.body')}
-        confirmLabel={t('common.delete')}
-        cancelLabel={t('common.cancel')}
-        onConfirm={handleConfirm}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {dialogProps && <ConfirmDialog {...dialogProps} />}
     </>
   );
 }

@@ -61,7 +61,10 @@ export function LicensesScreen(): ReactElement {
             {selectedEntry.copyrights.join('\n')}
           </Text>
         )}
-        {/* iOS draws nothing for one Text that is taller than the GPU's texture limit. */}
+        {selectedEntry.notice !== undefined && (
+          <Text variant="bodyMedium">{selectedEntry.notice}</Text>
+        )}
+        {/* iOS can fail to draw a very tall Text, so each paragraph has its own. */}
         {texts[selectedEntry.textIndex]
           .split('\n\n')
           .map((paragraph, index) => (

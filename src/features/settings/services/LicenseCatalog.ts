@@ -1,8 +1,9 @@
-export interface LicenseEntry {
+interface LicenseEntry {
   name: string;
   /** An SPDX expression. */
   license: string;
   copyrights: string[];
+  notice?: string;
   /** An index into `LicenseCatalog.texts`. */
   textIndex: number;
 }
