@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { skyColors } from '../theme/sky';
 import { spacing } from '../theme/spacing';
@@ -20,9 +21,7 @@ export function HeadlineMessage({
   const isShortWindow = useIsShortWindow();
 
   // These messages replace each other within one route, which no screen reader reports.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={[styles.message, isShortWindow && styles.compactMessage]}>

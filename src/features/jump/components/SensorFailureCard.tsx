@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AppIcon } from '../../../components/AppIcon';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { skyColors } from '../../../theme/sky';
 import { radius, spacing } from '../../../theme/spacing';
 import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
@@ -14,9 +15,7 @@ export function SensorFailureCard(): ReactElement {
   const { colors } = useAppTheme();
   const title = t('jump.sensorFailure.title');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.card}>
