@@ -1,7 +1,8 @@
 import { existsSync, readdirSync } from 'node:fs';
 
 import appJson from '../../../app.json';
-import { readPlist, resolvePath } from './xcodeProject';
+import { resolvePath } from '../repository';
+import { readPlist } from './xcodeProject';
 
 describe('Info.plist', () => {
   const info = readPlist('Info.plist');
@@ -76,16 +77,21 @@ describe('privacy manifest', () => {
     category => {
       expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
         NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: expect.arrayContaining([expect.any(String)]),
+        NSPrivacyAccessedAPITypeReasons: expect.arrayContaining([
+          expect.any(String),
+        ]),
       });
     },
   );
 
-  it.each(['EmailAddress', 'Name', 'UserID'])("declares the profile's %s", dataType => {
-    expect(manifest.NSPrivacyCollectedDataTypes).toContainEqual(
-      expect.objectContaining({
-        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
-      }),
-    );
-  });
+  it.each(['EmailAddress', 'Name', 'UserID'])(
+    "declares the profile's %s",
+    dataType => {
+      expect(manifest.NSPrivacyCollectedDataTypes).toContainEqual(
+        expect.objectContaining({
+          NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        }),
+      );
+    },
+  );
 });

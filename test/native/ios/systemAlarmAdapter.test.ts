@@ -1,24 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import { readText, REPOSITORY_ROOT } from './xcodeProject';
-
-function generateSpecHeader() {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'jump-wake-codegen-'));
-  try {
-    execFileSync(
-      'npx',
-      ['react-native', 'codegen', '--platform', 'ios', '--outputPath', outputDirectory],
-      { cwd: REPOSITORY_ROOT, stdio: 'pipe' },
-    );
-    const headerPath = 'build/generated/ios/ReactCodegen/JumpWakeSpec/JumpWakeSpec.h';
-    return readFileSync(path.join(outputDirectory, headerPath), 'utf8');
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
-}
+import { generateSpecFile } from '../codegen';
+import { readText } from '../repository';
 
 function getMethodSignatures(source: string) {
   const signatures = source.match(/^- \([^;{]+/gm) ?? [];
@@ -27,12 +8,14 @@ function getMethodSignatures(source: string) {
 
 describe('RCTSystemAlarm', () => {
   it('implements each method of the generated protocol with its exact signature', () => {
-    const [protocol] = generateSpecHeader().match(/@protocol NativeSystemAlarmSpec.+?@end/s)!;
+    const [protocol] = generateSpecFile('ios', 'JumpWakeSpec.h').match(
+      /@protocol NativeSystemAlarmSpec.+?@end/s,
+    )!;
     const expectedSignatures = getMethodSignatures(protocol);
 
-    const [, implementation] = readText('ios/JumpWake/SystemAlarm/RCTSystemAlarm.mm').split(
-      '#pragma mark - NativeSystemAlarmSpec',
-    );
+    const [, implementation] = readText(
+      'ios/JumpWake/SystemAlarm/RCTSystemAlarm.mm',
+    ).split('#pragma mark - NativeSystemAlarmSpec');
 
     expect(getMethodSignatures(implementation)).toEqual(expectedSignatures);
   });

@@ -1,32 +1,34 @@
-import { existsSync, readdirSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync } from 'node:fs';
 
 import { XCScheme } from '@bacons/xcode';
 
 import packageJson from '../../../package.json';
 import { SOUNDS } from '../../../src/models/Sound';
-import { appTarget, getFilePaths, project, resolvePath } from './xcodeProject';
+import { listFiles, resolvePath } from '../repository';
+import { appTarget, getFilePaths, project } from './xcodeProject';
 
-const resourcePaths = getFilePaths(appTarget.getResourcesBuildPhase().props.files);
+const resourcePaths = getFilePaths(
+  appTarget.getResourcesBuildPhase().props.files,
+);
 
-function listFiles(directory: string, pattern: RegExp) {
-  return readdirSync(resolvePath(directory), { recursive: true, encoding: 'utf8' })
-    .filter(fileName => pattern.test(fileName))
-    .map(fileName => path.join(directory, fileName));
-}
-
-function getConfiguration(owner: typeof appTarget | typeof project, name: string) {
+function getConfiguration(
+  owner: typeof appTarget | typeof project,
+  name: string,
+) {
   const { buildConfigurations } = owner.props.buildConfigurationList.props;
   return buildConfigurations.find(({ props }) => props.name === name)!;
 }
 
 describe('app target', () => {
   it('compiles each source file exactly once', () => {
-    const expectedPaths = ['ios/JumpWake', 'ios/SystemAlarmCore/Sources'].flatMap(directory =>
-      listFiles(directory, /\.(swift|mm?)$/),
-    );
+    const expectedPaths = [
+      'ios/JumpWake',
+      'ios/SystemAlarmCore/Sources',
+    ].flatMap(directory => listFiles(directory, /\.(swift|mm?)$/));
 
-    const sourcePaths = getFilePaths(appTarget.getSourcesBuildPhase().props.files);
+    const sourcePaths = getFilePaths(
+      appTarget.getSourcesBuildPhase().props.files,
+    );
 
     expect(sourcePaths.sort()).toEqual(expectedPaths.sort());
   });
@@ -40,19 +42,24 @@ describe('app target', () => {
   });
 
   it('references no missing resource', () => {
-    const missingPaths = resourcePaths.filter(filePath => !existsSync(resolvePath(filePath)));
+    const missingPaths = resourcePaths.filter(
+      filePath => !existsSync(resolvePath(filePath)),
+    );
 
     expect(missingPaths).toEqual([]);
   });
 
   it('is the only target that the shared scheme references', () => {
     const { buildAction, testAction } = XCScheme.open(
-      resolvePath('ios/JumpWake.xcodeproj/xcshareddata/xcschemes/JumpWake.xcscheme'),
+      resolvePath(
+        'ios/JumpWake.xcodeproj/xcshareddata/xcschemes/JumpWake.xcscheme',
+      ),
     ).props;
 
-    const targetIds = [...(buildAction?.entries ?? []), ...(testAction?.testables ?? [])].map(
-      entry => entry.buildableReference?.blueprintIdentifier,
-    );
+    const targetIds = [
+      ...(buildAction?.entries ?? []),
+      ...(testAction?.testables ?? []),
+    ].map(entry => entry.buildableReference?.blueprintIdentifier);
 
     expect(targetIds).toEqual([appTarget.uuid]);
   });
@@ -62,13 +69,17 @@ describe('JavaScript entry', () => {
   it('is the development entry in Debug', () => {
     const [expectedPath] = listFiles('dev', /^phone\/index\.\w+$/);
 
-    expect(getConfiguration(appTarget, 'Debug').props.buildSettings).toMatchObject({
+    expect(
+      getConfiguration(appTarget, 'Debug').props.buildSettings,
+    ).toMatchObject({
       ENTRY_FILE: expectedPath,
     });
   });
 
   it('defaults to index.js in Release', () => {
-    expect(getConfiguration(appTarget, 'Release').props.buildSettings).not.toHaveProperty('ENTRY_FILE');
+    expect(
+      getConfiguration(appTarget, 'Release').props.buildSettings,
+    ).not.toHaveProperty('ENTRY_FILE');
   });
 });
 
@@ -96,8 +107,14 @@ describe.each(['Debug', 'Release'])('%s configuration', name => {
   );
 
   it('takes the signing team from the environment', () => {
-    const baseSettings = getConfiguration(project, name).getBaseConfigurationSettings();
+    const baseSettings = getConfiguration(
+      project,
+      name,
+    ).getBaseConfigurationSettings();
 
-    expect({ ...baseSettings, ...buildSettings }).toHaveProperty('DEVELOPMENT_TEAM', '$(APPLE_TEAM_ID)');
+    expect({ ...baseSettings, ...buildSettings }).toHaveProperty(
+      'DEVELOPMENT_TEAM',
+      '$(APPLE_TEAM_ID)',
+    );
   });
 });

@@ -1,18 +1,13 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type PBXBuildFile, PBXFileReference, XcodeProject } from '@bacons/xcode';
+import {
+  type PBXBuildFile,
+  PBXFileReference,
+  XcodeProject,
+} from '@bacons/xcode';
 import { parse, type PlistObject } from 'plist';
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
-
-export function resolvePath(...segments: string[]) {
-  return path.join(REPOSITORY_ROOT, ...segments);
-}
-
-export function readText(filePath: string) {
-  return readFileSync(resolvePath(filePath), 'utf8');
-}
+import { readText, REPOSITORY_ROOT, resolvePath } from '../repository';
 
 export function readPlist(fileName: string) {
   return parse(readText(`ios/JumpWake/${fileName}`)) as PlistObject;
