@@ -21,7 +21,7 @@ PROJECTED_LENGTH = 255
 MATCH_THRESHOLD = 0.85
 # The cosine of the projected values that the output reports as MATCH_THRESHOLD.
 # docs/photo-matching.md explains how it was chosen.
-RAW_THRESHOLD = 0.46
+RAW_THRESHOLD = 0.44
 
 
 def compute_descriptor_pairs(backbone: Backbone, panorama_directory: Path) -> FloatArray:

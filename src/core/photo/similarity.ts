@@ -1,6 +1,6 @@
 export const MATCH_THRESHOLD = 0.85;
 
-/** Unrelated scenes score about 0.75, so a meter that started at 0 would always look nearly full. */
+/** Unrelated scenes score about 0.76, so a meter that started at 0 would always look nearly full. */
 const METER_MIN_SIMILARITY = 0.7;
 
 export function getCosineSimilarity(
