@@ -4,6 +4,7 @@ import { closeSessions } from '../core/session/closeSessions';
 import type { OpenSession, SessionCounter } from '../models/Session';
 import { reconcileAlarmsAtom } from './engine/reconcileAlarmsAtom';
 import { flushStateAtom } from './engine/storageAtoms';
+import { acceptedScheduleAtom } from './engine/syncScheduleAtom';
 import { syncSoundAtom } from './engine/syncSoundAtom';
 import { servicesAtom } from './servicesAtom';
 import { activeSessionAtom, storedStateAtom } from './stateAtoms';
@@ -70,12 +71,13 @@ export const completeSessionAtom = atom(
     set(completedSessionAtom, completedSession);
     set(storedStateAtom, state => closeSessions(state, [completedSession]));
 
-    await set(syncSoundAtom);
+    await Promise.all([set(syncSoundAtom), set(flushStateAtom)]);
     try {
       await systemAlarm.completeOccurrence(sessionId);
     } catch (error) {
       logger.logError(`Failed to complete occurrence ${sessionId}`, error);
     }
+    set(acceptedScheduleAtom, null);
     await set(reconcileAlarmsAtom);
   },
 );

@@ -26,7 +26,7 @@ async function getRingingReport(
     };
   } catch (error) {
     logger.logError('Failed to read what is ringing', error);
-    return { firedOccurrences: [], isAppRinging: true };
+    return { firedOccurrences: null, isAppRinging: true };
   }
 }
 

@@ -29,7 +29,9 @@ import { flushStateAtom, isStateLoadedAtom } from './storageAtoms';
 export const hasSchedulingFailureAtom = atom(false);
 
 const scheduleMutexAtom = atom(() => new Mutex());
-const acceptedScheduleAtom = atom<AlarmSchedule | null>(null);
+
+/** What the system alarm holds, so that it is not sent again. Null forces the next send. */
+export const acceptedScheduleAtom = atom<AlarmSchedule | null>(null);
 
 /** Resolves to whether the system alarm accepted the schedule. */
 const syncSystemAlarmAtom = atom(

@@ -12,8 +12,8 @@ import { openDueSessions } from './openDueSessions';
 import { WAKE_WINDOW_MS } from './wakeWindow';
 
 export interface RingingReport {
-  /** What the system alarm has fired and not closed. */
-  firedOccurrences: FiredOccurrence[];
+  /** What the system alarm has fired and not closed. Null if it could not be read. */
+  firedOccurrences: FiredOccurrence[] | null;
   /** Whether this process is ringing the sessions that are already open. */
   isAppRinging: boolean;
 }
@@ -87,18 +87,19 @@ export function resolveSessions(
   now: Date,
   { firedOccurrences, isAppRinging }: RingingReport,
 ): StoredState {
-  const soundingIds = new Set([
-    ...firedOccurrences
-      .filter(({ isSounding }) => isSounding)
-      .map(({ occurrenceId }) => occurrenceId),
-    ...(isAppRinging ? state.openSessions.map(({ id }) => id) : []),
-  ]);
-
   let resolved = recoverFromClockRollback(state, now);
-  resolved = openDueSessions(resolved, now, firedOccurrences);
-  resolved = abandonSilentSessions(resolved, now, soundingIds);
+  resolved = openDueSessions(resolved, now, firedOccurrences ?? []);
+  if (firedOccurrences !== null) {
+    const soundingIds = new Set([
+      ...firedOccurrences
+        .filter(({ isSounding }) => isSounding)
+        .map(({ occurrenceId }) => occurrenceId),
+      ...(isAppRinging ? state.openSessions.map(({ id }) => id) : []),
+    ]);
+    resolved = abandonSilentSessions(resolved, now, soundingIds);
+  }
   resolved = disableFinishedAlarms(resolved);
-  resolved = pruneClosedOccurrences(resolved, now, firedOccurrences);
+  resolved = pruneClosedOccurrences(resolved, now, firedOccurrences ?? []);
   // Last, because an occurrence that fired before Pro ended still rings.
   return {
     ...resolved,

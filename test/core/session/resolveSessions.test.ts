@@ -132,6 +132,13 @@ describe('abandoning', () => {
     ).toHaveLength(1);
   });
 
+  it('abandons nothing while the system alarm cannot be read', () => {
+    expect(
+      resolveAt(dailyState, '2027-01-15T11:00', { firedOccurrences: null })
+        .openSessions,
+    ).toHaveLength(1);
+  });
+
   it('records each missed morning', () => {
     expect(
       resolveAt(dailyState, '2027-01-16T12:00').unsavedSessions,
