@@ -51,7 +51,7 @@ func CreateDatabase(ctx context.Context, name string) (string, error) {
 	return databaseURL.String(), nil
 }
 
-// DropDatabase removes a database and closes its connections.
+// DropDatabase removes a database whose connections are closed.
 func DropDatabase(ctx context.Context, name string) error {
 	conn, err := connectAsAdmin(ctx)
 	if err != nil {
@@ -59,7 +59,7 @@ func DropDatabase(ctx context.Context, name string) error {
 	}
 	defer conn.Close(ctx)
 
-	_, err = conn.Exec(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+	_, err = conn.Exec(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize())
 	return err
 }
 

@@ -69,8 +69,9 @@ func TestParallelLookupsEachGetTheirOwnResult(t *testing.T) {
 		lookups.Go(func() {
 			profile, _, err := store.Find(t.Context(), userID)
 
-			assert.NoError(t, err)
-			assert.Equal(t, expected, profile)
+			if assert.NoError(t, err) {
+				assert.Equal(t, expected, profile)
+			}
 		})
 	}
 	lookups.Wait()

@@ -38,14 +38,16 @@ func (s *Storage) StartDatabaseProxy(t *testing.T) *Proxy {
 	cfg, err := pgconn.ParseConfig(s.DatabaseURL)
 	require.NoError(t, err)
 	network, address := pgconn.NetworkAddress(cfg.Host, cfg.Port)
-	return startProxy(t, network, address, url.URL{Scheme: "postgres", User: url.UserPassword(cfg.User, cfg.Password), Path: cfg.Database})
+	serviceURL := url.URL{Scheme: "postgres", User: url.UserPassword(cfg.User, cfg.Password), Path: cfg.Database}
+	return startProxy(t, network, address, serviceURL)
 }
 
 // StartRedisProxy returns a proxy to Redis.
 func (s *Storage) StartRedisProxy(t *testing.T) *Proxy {
 	t.Helper()
 	cfg := s.Redis.Options()
-	return startProxy(t, cfg.Network, cfg.Addr, url.URL{Scheme: "redis", User: url.UserPassword(cfg.Username, cfg.Password), Path: strconv.Itoa(cfg.DB)})
+	serviceURL := url.URL{Scheme: "redis", User: url.UserPassword(cfg.Username, cfg.Password), Path: strconv.Itoa(cfg.DB)}
+	return startProxy(t, cfg.Network, cfg.Addr, serviceURL)
 }
 
 func startProxy(t *testing.T, network, address string, serviceURL url.URL) *Proxy {
