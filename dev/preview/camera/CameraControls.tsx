@@ -58,9 +58,9 @@ const CONDITION_OPTIONS = [
 async function createSource(id: string): Promise<CameraSource> {
   const sampleCode = SAMPLE_CODES.find(({ name }) => name === id);
   if (sampleCode) {
-    return { type: 'image', id, url: await drawSampleCode(sampleCode) };
+    return { id, imageUrl: await drawSampleCode(sampleCode) };
   }
-  return id === 'webcam' ? { type: 'webcam', id } : createSceneSource(id);
+  return id === 'webcam' ? { id, imageUrl: null } : createSceneSource(id);
 }
 
 export function CameraControls({ services }: PreviewProps): ReactElement {
@@ -77,8 +77,7 @@ export function CameraControls({ services }: PreviewProps): ReactElement {
   }
 
   function selectFile(file: File): void {
-    const url = URL.createObjectURL(file);
-    setSource({ type: 'image', id: UPLOAD_OPTION.value, url });
+    setSource({ id: UPLOAD_OPTION.value, imageUrl: URL.createObjectURL(file) });
   }
 
   return (

@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type RefObject,
   useEffect,
+  useLayoutEffect,
 } from 'react';
 
 import type { CameraViewProps } from '../../../src/core/platform/Camera';
@@ -27,7 +28,7 @@ export function PreviewCameraView({
   onUnavailable,
   onError,
 }: PreviewCameraViewProps): ReactElement | null {
-  const source = useAtomValue(cameraSourceAtom, PANEL_STORE);
+  const { id, imageUrl } = useAtomValue(cameraSourceAtom, PANEL_STORE);
   const condition = useAtomValue(cameraConditionAtom, PANEL_STORE);
   const style: CSSProperties = {
     position: 'absolute',
@@ -45,12 +46,13 @@ export function PreviewCameraView({
     }
   }, [condition, onError, onUnavailable]);
 
-  useEffect(
+  // A passive effect could run after the load event of a cached image.
+  useLayoutEffect(
     () => () => {
       frameSourceRef.current = null;
       onStop();
     },
-    [frameSourceRef, isActive, onStop, source],
+    [frameSourceRef, imageUrl, isActive, onStop],
   );
 
   function handleReady(frameSource: FrameSource): void {
@@ -61,19 +63,19 @@ export function PreviewCameraView({
   if (!isActive || condition !== 'working') {
     return null;
   }
-  if (source.type === 'webcam') {
+  if (imageUrl === null) {
     return (
       <WebcamVideo style={style} onReady={handleReady} onError={onError} />
     );
   }
   return (
     <img
-      key={source.url}
-      src={source.url}
+      key={imageUrl}
+      src={imageUrl}
       alt=""
       style={style}
       onLoad={event => handleReady(event.currentTarget)}
-      onError={() => onError(new Error(`Cannot decode the image ${source.id}`))}
+      onError={() => onError(new Error(`Cannot decode the image ${id}`))}
     />
   );
 }

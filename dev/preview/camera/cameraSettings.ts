@@ -1,16 +1,18 @@
 import { atom } from 'jotai';
 
-export type CameraSource =
-  { type: 'image'; id: string; url: string } | { type: 'webcam'; id: 'webcam' };
+export interface CameraSource {
+  id: string;
+  /** Null for the webcam. */
+  imageUrl: string | null;
+}
 
 export type CameraCondition = 'working' | 'failing' | 'missing';
 
 /** `sceneName` is the name of a file in dev/scenes, without its extension. */
 export function createSceneSource(sceneName: string): CameraSource {
   return {
-    type: 'image',
     id: sceneName,
-    url: `/files/dev/scenes/${sceneName}.jpg`,
+    imageUrl: `/files/dev/scenes/${sceneName}.jpg`,
   };
 }
 

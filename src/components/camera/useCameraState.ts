@@ -50,12 +50,12 @@ export function useCameraState(): CameraState {
     [logger],
   );
 
-  // The user may have closed the other camera app in the meantime.
-  useEffect(() => {
-    if (isActive) {
-      setFailure(null);
-    }
-  }, [isActive]);
+  // Each return to the screen retries, because the user may have closed another camera app.
+  const [wasActive, setWasActive] = useState(isActive);
+  if (isActive !== wasActive) {
+    setWasActive(isActive);
+    setFailure(null);
+  }
 
   const isStarting = isActive && problem === null && !isRunning;
   useEffect(() => {

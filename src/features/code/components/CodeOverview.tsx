@@ -5,10 +5,12 @@ import { Text } from 'react-native-paper';
 
 import type { ComponentAction } from '../../../components/ComponentAction';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { EmptyState } from '../../../components/EmptyState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useReportError } from '../../../hooks/useReportError';
 import { spacing } from '../../../theme/spacing';
 import { useAppTheme } from '../../../theme/useAppTheme';
@@ -28,6 +30,7 @@ export function CodeOverview({
 }: CodeOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isShortWindow = useIsShortWindow();
   const { codeSet, hasUnexportedCode, storeCode, removeBackupCode } =
     useDraftCodes();
   const { dialogProps, requestConfirmation } = useConfirmation();
@@ -63,12 +66,19 @@ export function CodeOverview({
       }
       contentStyle={styles.content}
     >
-      <Text
-        variant="bodyLarge"
-        style={[styles.subtitle, { color: colors.onSurfaceVariant }]}
-      >
-        {t('code.setup.subtitle')}
-      </Text>
+      {codeSet || isShortWindow ? (
+        <Text
+          variant="bodyLarge"
+          style={[styles.subtitle, { color: colors.onSurfaceVariant }]}
+        >
+          {t('code.setup.subtitle')}
+        </Text>
+      ) : (
+        <EmptyState
+          title={t('code.setup.emptyTitle')}
+          body={t('code.setup.subtitle')}
+        />
+      )}
       <CodeCard
         slot="primary"
         code={getCode(codeSet, 'primary')}

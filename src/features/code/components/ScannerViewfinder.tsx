@@ -18,6 +18,7 @@ import type { ComponentAction } from '../../../components/ComponentAction';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { StatusPill } from '../../../components/StatusPill';
 import type { ScannedCode } from '../../../core/platform/Camera';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useServices } from '../../../hooks/useServices';
 import { skyColors } from '../../../theme/sky';
 import { spacing } from '../../../theme/spacing';
@@ -48,6 +49,7 @@ export function ScannerViewfinder({
   const { CodeScanner } = useServices();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const camera = useCameraState();
 
   if (camera.problem) {
@@ -83,7 +85,7 @@ export function ScannerViewfinder({
         </View>
         <View style={styles.frameRow}>
           <View style={[styles.scrim, styles.fill]} />
-          <ScanFrame size={2 * Math.round((height * FRAME_HEIGHT_RATIO) / 2)} />
+          <ScanFrame size={Math.round(height * FRAME_HEIGHT_RATIO)} />
           <View style={[styles.scrim, styles.fill]} />
         </View>
         <View style={[styles.scrim, styles.spacer]} />
@@ -95,7 +97,7 @@ export function ScannerViewfinder({
               icon="alert-circle-outline"
               label={errorMessage}
               tone="sky"
-              size="large"
+              size={isShortWindow ? 'regular' : 'large'}
               style={styles.error}
             />
           )}

@@ -26,7 +26,7 @@ const ICON_BY_FEEDBACK_KEY: Partial<Record<FeedbackKey, IconName>> = {
   saveFailed: 'alert-circle-outline',
 };
 
-interface CaptureFeedbackProps {
+export interface CaptureFeedbackProps {
   feedbackKey: FeedbackKey;
   showMeter?: boolean;
   /** Undefined until a capture has been compared. */

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ComponentAction } from '../../../components/ComponentAction';
-import { PillButton } from '../../../components/PillButton';
 import type { RawPixels } from '../../../core/photo/pixels';
 import type { PhotoCameraHandle } from '../../../core/platform/Camera';
 import { useServices } from '../../../hooks/useServices';
@@ -12,7 +10,6 @@ import {
   type ComparisonResult,
   getFeedbackKey,
 } from '../services/comparisonResult';
-import { CaptureFeedback } from './CaptureFeedback';
 import { PhotoViewfinder } from './PhotoViewfinder';
 import type { PromptCardProps } from './PromptCard';
 
@@ -30,7 +27,6 @@ export function ComparisonCamera({
   extraAction,
   ...promptProps
 }: ComparisonCameraProps): ReactElement {
-  const { t } = useTranslation();
   const services = useServices();
   const [result, setResult] = useState<ComparisonResult | null>(null);
 
@@ -47,7 +43,6 @@ export function ComparisonCamera({
   }
 
   async function captureAndCompare(camera: PhotoCameraHandle): Promise<void> {
-    setResult(null);
     const newResult = await comparePixels(await camera.capturePixels());
     setResult(newResult);
     onResult(newResult);
@@ -56,17 +51,15 @@ export function ComparisonCamera({
   return (
     <PhotoViewfinder
       {...promptProps}
-      busyLabel={t('photo.comparing')}
+      feedback={{
+        feedbackKey: getFeedbackKey(result),
+        showMeter: result?.status !== 'comparisonFailed',
+        similarity:
+          result && 'similarity' in result ? result.similarity : undefined,
+      }}
+      busyFeedback={{ feedbackKey: 'comparing', showMeter: true }}
+      extraAction={extraAction}
       onCapture={captureAndCompare}
-    >
-      <CaptureFeedback
-        showMeter
-        feedbackKey={getFeedbackKey(result)}
-        similarity={
-          result && 'similarity' in result ? result.similarity : undefined
-        }
-      />
-      {extraAction && <PillButton {...extraAction} />}
-    </PhotoViewfinder>
+    />
   );
 }

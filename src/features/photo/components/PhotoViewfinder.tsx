@@ -1,46 +1,51 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraProblemScreen } from '../../../components/camera/CameraProblemScreen';
-import { TorchButton } from '../../../components/camera/TorchButton';
 import { useCameraState } from '../../../components/camera/useCameraState';
+import type { ComponentAction } from '../../../components/ComponentAction';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import type { PhotoCameraHandle } from '../../../core/platform/Camera';
 import { useServices } from '../../../hooks/useServices';
 import { radius, spacing } from '../../../theme/spacing';
 import { useAppTheme } from '../../../theme/useAppTheme';
+import { CaptureControls } from './CaptureControls';
+import { CaptureFeedback, type CaptureFeedbackProps } from './CaptureFeedback';
 import { PromptCard, type PromptCardProps } from './PromptCard';
 
-/** Window width divided by font scale. Below it, a large label does not fit beside the torch. */
-const MIN_LARGE_BUTTON_WIDTH = 320;
+/** The picture extends under the panel, so that it stays still when the feedback changes height. */
+const MIN_PANEL_HEIGHT = 144;
 
 interface PhotoViewfinderProps extends PromptCardProps {
-  busyLabel: string;
+  feedback: CaptureFeedbackProps;
+  /** Replaces `feedback` until `onCapture` has settled. */
+  busyFeedback: CaptureFeedbackProps;
+  /** Shown above the capture button. */
+  extraAction?: ComponentAction;
   /** A rejection counts as a camera failure. */
   onCapture: (camera: PhotoCameraHandle) => Promise<void>;
-  /** Shown above the capture button. */
-  children: ReactNode;
 }
 
 export function PhotoViewfinder({
-  busyLabel,
+  feedback,
+  busyFeedback,
+  extraAction,
   onCapture,
-  children,
   ...promptProps
 }: PhotoViewfinderProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { PhotoCamera } = useServices();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
   const camera = useCameraState();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [isBusy, setIsBusy] = useState(false);
-  const isButtonLarge = width / fontScale >= MIN_LARGE_BUTTON_WIDTH;
   const panelStyle = { backgroundColor: colors.background };
+  const cameraInsets = {
+    top: insets.top,
+    bottom: insets.bottom + MIN_PANEL_HEIGHT,
+  };
 
   function startCapture(): void {
     if (cameraRef.current) {
@@ -63,50 +68,45 @@ export function PhotoViewfinder({
   return (
     <Screen
       edges={['top']}
-      background={<PhotoCamera ref={cameraRef} {...camera.viewProps} />}
+      background={
+        <View style={[styles.camera, cameraInsets]}>
+          <PhotoCamera ref={cameraRef} {...camera.viewProps} />
+        </View>
+      }
       contentStyle={styles.content}
-      footerStyle={[
-        styles.controls,
-        panelStyle,
-        { paddingBottom: insets.bottom + spacing.md },
-      ]}
+      footerStyle={[panelStyle, { paddingBottom: insets.bottom + spacing.md }]}
       footer={
         <>
-          <TorchButton camera={camera} />
-          <PillButton
-            label={isBusy ? busyLabel : t('photo.capture')}
-            icon={isButtonLarge ? 'camera' : undefined}
-            variant="accent"
-            size={isButtonLarge ? 'large' : 'small'}
-            loading={isBusy}
-            disabled={!camera.isRunning}
-            onPress={startCapture}
-            style={styles.captureButton}
+          {extraAction && <PillButton {...extraAction} />}
+          <CaptureControls
+            camera={camera}
+            isBusy={isBusy}
+            onCapture={startCapture}
           />
         </>
       }
     >
       <PromptCard {...promptProps} />
-      <View style={[styles.panel, panelStyle]}>{children}</View>
+      <View style={[styles.panel, panelStyle]}>
+        <CaptureFeedback {...(isBusy ? busyFeedback : feedback)} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // The gap is the least height of uncovered viewfinder. Longer text scrolls.
+  camera: { position: 'absolute', width: '100%' },
+  // The gap is the minimum height of uncovered picture. Longer text scrolls.
   content: {
     justifyContent: 'space-between',
-    gap: 96,
+    gap: 80,
     paddingHorizontal: 0,
     paddingBottom: 0,
   },
   panel: {
-    gap: spacing.md,
     padding: spacing.xl,
     paddingBottom: spacing.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  controls: { flexDirection: 'row', paddingHorizontal: spacing.lg },
-  captureButton: { flex: 1, minHeight: 72, borderRadius: 36 },
 });

@@ -7,7 +7,6 @@ import {
   type ReferenceRejection,
   useReferenceStorage,
 } from '../hooks/useReferenceStorage';
-import { CaptureFeedback } from './CaptureFeedback';
 import { PhotoViewfinder } from './PhotoViewfinder';
 
 interface ReferenceCameraProps {
@@ -26,7 +25,6 @@ export function ReferenceCamera({
   const [rejection, setRejection] = useState<ReferenceRejection | null>(null);
 
   async function captureReference(camera: PhotoCameraHandle): Promise<void> {
-    setRejection(null);
     const newRejection = await storeReference(await camera.capturePhoto());
     setRejection(newRejection);
     if (newRejection === null) {
@@ -38,11 +36,10 @@ export function ReferenceCamera({
     <PhotoViewfinder
       caption={t('photo.setup.promptCaption')}
       prompt={t('photo.setup.prompt')}
-      busyLabel={t('photo.capturing')}
+      feedback={{ feedbackKey: rejection ?? 'referenceIdle' }}
+      busyFeedback={{ feedbackKey: 'capturing' }}
       exitAction={exitAction}
       onCapture={captureReference}
-    >
-      <CaptureFeedback feedbackKey={rejection ?? 'referenceIdle'} />
-    </PhotoViewfinder>
+    />
   );
 }

@@ -62,6 +62,12 @@ export function ReferencePreview({
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, borderRadius: radius.card, overflow: 'hidden' },
   expandedFrame: { minHeight: 220 },
-  error: { padding: spacing.lg },
+  error: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    marginBottom: spacing.xxxl,
+  },
   retakeButton: { position: 'absolute', end: spacing.md, bottom: spacing.md },
 });

@@ -5,7 +5,7 @@ import {
   type CameraDevice,
   type CameraOutput,
   type CameraRef,
-  getDefaultCameraDevice,
+  VisionCamera,
 } from 'react-native-vision-camera';
 
 import type { CameraViewProps } from '../../Camera';
@@ -13,6 +13,12 @@ import { logger } from '../logger';
 
 interface NativeCameraViewProps extends CameraViewProps {
   output: CameraOutput;
+}
+
+/** `useCameraDevice` cannot tell loading from a missing camera, and never retries a failed lookup. */
+async function findBackCamera(): Promise<CameraDevice | undefined> {
+  const deviceFactory = await VisionCamera.createDeviceFactory();
+  return deviceFactory.getDefaultCamera('back');
 }
 
 export function CameraView({
@@ -28,10 +34,9 @@ export function CameraView({
   const [device, setDevice] = useState<CameraDevice | null>(null);
   const [isRunning, setIsRunning] = useState(false);
 
-  // useCameraDevice returns undefined both while it loads and when there is no camera.
   useEffect(() => {
     if (device === null) {
-      getDefaultCameraDevice('back')
+      findBackCamera()
         .then(backCamera =>
           backCamera ? setDevice(backCamera) : onUnavailable(),
         )
