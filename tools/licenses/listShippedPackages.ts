@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -25,6 +26,12 @@ async function listBundledDirectories(projectRoot: string): Promise<string[]> {
   );
 }
 
+function readPackageId(packageDirectory: string): string {
+  const manifestPath = path.join(packageDirectory, 'package.json');
+  const { name, version } = JSON.parse(readFileSync(manifestPath, 'utf8'));
+  return `${name}@${version}`;
+}
+
 /** Returns the packages in a release bundle, and the direct dependencies for their native code. */
 export async function listShippedPackages(
   projectRoot: string,
@@ -41,7 +48,10 @@ export async function listShippedPackages(
     start: projectRoot,
     customFormat: { name: '' },
   });
-  return Object.values(installedPackages).filter(({ path: directory = '' }) =>
-    shippedDirectories.has(directory),
-  );
+  return [...shippedDirectories].map(readPackageId).map(packageId => {
+    if (!(packageId in installedPackages)) {
+      throw new Error(`No license information for ${packageId}`);
+    }
+    return installedPackages[packageId];
+  });
 }
