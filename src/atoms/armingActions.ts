@@ -10,6 +10,7 @@ import {
   requestSystemAlarmAtom,
 } from './permissionActions';
 import { alarmStatusContextAtom } from './readinessAtoms';
+import { servicesAtom } from './servicesAtom';
 import { reportErrorAtom, snackbarAtom } from './snackbarAtoms';
 import { alarmsAtom, settingsAtom } from './stateAtoms';
 
@@ -26,7 +27,13 @@ export const requestAlarmPermissionsAtom = atom(
       get(settingsAtom).systemAlarmsEnabled &&
       systemAlarm.authorization === 'notDetermined'
     ) {
-      await set(requestSystemAlarmAtom);
+      // Notifications can still deliver the alarm, and the list warns of the fallback.
+      await set(requestSystemAlarmAtom).catch(error =>
+        get(servicesAtom).logger.logError(
+          'Failed to request the system alarm authorization',
+          error,
+        ),
+      );
     }
     return notificationStatus === 'granted';
   },

@@ -11,7 +11,9 @@ import { alarmStatusContextAtom } from '../../../atoms/readinessAtoms';
 import { alarmsAtom } from '../../../atoms/stateAtoms';
 import type { ComponentAction } from '../../../components/ComponentAction';
 import { EmptyState } from '../../../components/EmptyState';
+import { PillButton } from '../../../components/PillButton';
 import { RoundIconButton } from '../../../components/RoundIconButton';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { spacing } from '../../../theme/spacing';
 import type { AlarmRowActions } from '../hooks/useAlarmRowActions';
 import {
@@ -48,6 +50,8 @@ export function AlarmList({ actions }: AlarmListProps): ReactElement {
   const [optionsAlarmId, setOptionsAlarmId] = useState<string | null>(null);
   const optionsAlarm = alarms.find(({ id }) => id === optionsAlarmId);
   const hasAlarms = alarms.length > 0;
+  // In a short window the empty state's own button would be outside the viewport.
+  const isAddButtonPinned = useIsShortWindow() && !hasAlarms;
   const addAction: Required<ComponentAction> = {
     label: t('alarms.add'),
     icon: 'plus',
@@ -79,7 +83,7 @@ export function AlarmList({ actions }: AlarmListProps): ReactElement {
           <EmptyState
             title={t('alarms.emptyTitle')}
             body={t('alarms.emptyBody')}
-            action={addAction}
+            action={isAddButtonPinned ? undefined : addAction}
           />
         }
         contentContainerStyle={[
@@ -87,6 +91,9 @@ export function AlarmList({ actions }: AlarmListProps): ReactElement {
           hasAlarms && styles.addButtonInset,
         ]}
       />
+      {isAddButtonPinned && (
+        <PillButton {...addAction} size="small" style={styles.pinnedButton} />
+      )}
       {hasAlarms && (
         <RoundIconButton
           {...addAction}
@@ -107,10 +114,11 @@ export function AlarmList({ actions }: AlarmListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1 },
   addButtonInset: { paddingBottom: ADD_BUTTON_SIZE + 2 * spacing.lg },
-  header: { gap: spacing.md },
-  row: { paddingTop: spacing.md },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  pinnedButton: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   addButton: {
     position: 'absolute',
     end: spacing.lg,

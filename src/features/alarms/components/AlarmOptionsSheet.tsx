@@ -45,10 +45,11 @@ export function AlarmOptionsSheet({
         <ListRow
           icon="debug-step-over"
           title={t('alarms.options.skipNext')}
+          description={model.nextDateText}
           onPress={() => selectAction(() => actions.skipNext(model.id))}
         />
       )}
-      {model.resumeDateText !== null && (
+      {model.hasSkippedOccurrence && (
         <ListRow
           icon="undo"
           title={t('alarms.options.undoSkip')}

@@ -13,7 +13,7 @@ interface AlarmRowNoticesProps {
 
 /** Says why an alarm will not ring at its next occurrence. */
 export function AlarmRowNotices({
-  model: { id, resumeDateText, statusKind },
+  model: { id, hasSkippedOccurrence, nextDateText, statusKind },
   actions,
 }: AlarmRowNoticesProps): ReactElement {
   const { t } = useTranslation();
@@ -27,12 +27,12 @@ export function AlarmRowNotices({
 
   return (
     <>
-      {resumeDateText !== null && (
+      {hasSkippedOccurrence && (
         <RowNotice
           icon="debug-step-over"
           message={
             statusKind === 'scheduled'
-              ? t('alarms.ringsAgain', { date: resumeDateText })
+              ? t('alarms.ringsAgain', { date: nextDateText })
               : t('alarms.skipConfirmation')
           }
           actions={[

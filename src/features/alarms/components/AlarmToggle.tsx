@@ -9,12 +9,14 @@ import type { AlarmRowModel } from '../services/alarmRowModel';
 interface AlarmToggleProps {
   model: AlarmRowModel;
   actions: AlarmRowActions;
+  disabled: boolean;
 }
 
 /** Shows the requested value at once, and the stored value after the latest request settles. */
 export function AlarmToggle({
   model,
   actions,
+  disabled,
 }: AlarmToggleProps): ReactElement {
   const { t } = useTranslation();
   const reportError = useReportError();
@@ -41,6 +43,7 @@ export function AlarmToggle({
     <ToggleSwitch
       label={t('alarms.toggleLabel', { name: model.name })}
       value={pendingRequest?.isEnabled ?? model.isEnabled}
+      disabled={disabled}
       onValueChange={handleValueChange}
     />
   );

@@ -37,7 +37,7 @@ export function ClockHeader({ hasAlarms }: ClockHeaderProps): ReactElement {
         variant="bodyLarge"
         style={[styles.centered, { color: colors.onSurfaceVariant }]}
       >
-        {format(now, 'EEEE, MMMM d')}
+        {format(now, t('alarms.dateFormats.clock'))}
       </Text>
       {hasAlarms && (
         <StatusPill

@@ -32,7 +32,7 @@ export function MissedAlarmBanner({
       title={t('alarms.banners.missedTitle')}
       body={t('alarms.banners.missedBody', {
         time: formatTime(getLocalTime(firedAt), uses24HourClock),
-        date: format(firedAt, 'MMMM d'),
+        date: format(firedAt, t('alarms.dateFormats.missed')),
       })}
       action={{
         label: t('alarms.banners.checkPhone'),

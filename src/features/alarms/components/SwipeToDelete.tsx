@@ -10,7 +10,8 @@ import { useAppTheme } from '../../../theme/useAppTheme';
 
 interface SwipeToDeleteProps {
   onSwipe: () => void;
-  children: ReactNode;
+  /** Controls must be disabled while `isSwiping`, so that releasing a swipe presses none. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -43,17 +44,22 @@ export function SwipeToDelete({
   return (
     <Swipeable
       ref={swipeableRef}
+      containerStyle={styles.container}
       renderRightActions={renderIndicator}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
       onSwipeableClose={() => setIsSwiping(false)}
     >
-      {children}
+      {/* A cancelled swipe reports no close, so the next touch also ends it. */}
+      <View onTouchStart={() => setIsSwiping(false)}>
+        {children(isSwiping)}
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
   indicator: {
     width: 96,
     alignItems: 'center',

@@ -29,8 +29,9 @@ export interface AlarmRowModel extends Pick<Alarm, 'id' | 'taskType'> {
   statusKind: AlarmStatus['kind'];
   isEnabled: boolean;
   canSkip: boolean;
-  /** The date of the occurrence after a skipped one. Null if none is skipped. */
-  resumeDateText: string | null;
+  hasSkippedOccurrence: boolean;
+  /** The date of the next occurrence that is not skipped. Empty unless `isEnabled`. */
+  nextDateText: string;
 }
 
 function formatRepeatDays(
@@ -61,6 +62,7 @@ export function createAlarmRowModel(
   const { id, time, label, repeatDays, taskType } = alarm;
   const status = getAlarmStatus(alarm, context);
   const isEnabled = status.nextInstant !== null;
+  const hasSkippedOccurrence = isEnabled && status.hasSkippedOccurrence;
   const timeText = formatTime(time, context.uses24HourClock);
   const repeatText = formatRepeatDays(repeatDays, context.firstDayOfWeek);
 
@@ -76,10 +78,10 @@ export function createAlarmRowModel(
     }),
     statusKind: status.kind,
     isEnabled,
-    canSkip: isEnabled && repeatDays.length > 0 && !status.hasSkippedOccurrence,
-    resumeDateText:
-      isEnabled && status.hasSkippedOccurrence
-        ? format(status.nextInstant, 'EEE, MMM d')
-        : null,
+    canSkip: isEnabled && repeatDays.length > 0 && !hasSkippedOccurrence,
+    hasSkippedOccurrence,
+    nextDateText: isEnabled
+      ? format(status.nextInstant, i18n.t('alarms.dateFormats.occurrence'))
+      : '',
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { updateDraftAtom } from '../../../atoms/draftAtoms';
 import { alarmsAtom } from '../../../atoms/stateAtoms';
+import { ListRow } from '../../../components/ListRow';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -97,13 +98,14 @@ export function AlarmForm({
         onPress={() => runCommand('test')}
       />
       {!isNewAlarm && (
-        <PillButton
-          variant="text"
-          icon="delete-outline"
-          label={t('editor.delete')}
-          loading={runningCommand === 'delete'}
-          onPress={() => runCommand('delete')}
-        />
+        <SectionCard variant="rows">
+          <ListRow
+            destructive
+            icon="delete-outline"
+            title={t('editor.delete')}
+            onPress={() => runCommand('delete')}
+          />
+        </SectionCard>
       )}
     </Screen>
   );

@@ -47,6 +47,6 @@ export function JumpFields({ draft, onChange }: JumpFieldsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  difficulty: { gap: spacing.sm },
+  difficulty: { gap: spacing.sm, marginBottom: -spacing.xs },
   caption: { textAlign: 'center' },
 });

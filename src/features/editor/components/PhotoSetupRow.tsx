@@ -35,6 +35,7 @@ export function PhotoSetupRow({
           />
         )
       }
+      showChevron={photo === null}
       onPress={onPress}
     />
   );

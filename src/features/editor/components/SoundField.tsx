@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { AppIcon } from '../../../components/AppIcon';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { InlineError } from '../../../components/InlineError';
 import { ListRow } from '../../../components/ListRow';
 import { PillButton } from '../../../components/PillButton';
 import { type SoundId, SOUNDS } from '../../../models/Sound';
@@ -21,7 +22,7 @@ export function SoundField({
 }: SoundFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { playingSoundId, setPlayingSoundId } = useSoundPreview();
+  const { hasFailed, playingSoundId, setPlayingSoundId } = useSoundPreview();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openSheet(): void {
@@ -57,7 +58,12 @@ export function SoundField({
         title={t('editor.sound.title')}
         closeLabel={t('common.close')}
         onClose={closeSheet}
-        footer={<PillButton label={t('common.done')} onPress={closeSheet} />}
+        footer={
+          <>
+            {hasFailed && <InlineError message={t('editor.sound.failed')} />}
+            <PillButton label={t('common.done')} onPress={closeSheet} />
+          </>
+        }
       >
         {Object.values(SOUNDS).map(({ id, kind, name }) => {
           const isPlaying = id === playingSoundId;

@@ -37,9 +37,18 @@ export function TaskCard({
 
   return (
     <SectionCard>
-      <Text role="heading" variant="titleSmall">
-        {t('editor.taskTitle')}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="titleSmall">
+          {t('editor.taskTitle')}
+        </Text>
+        <PillButton
+          variant="text"
+          size="small"
+          label={t('editor.tryTask')}
+          onPress={onStartPractice}
+          style={styles.practiceButton}
+        />
+      </View>
       <View
         role="radiogroup"
         aria-label={t('editor.taskTitle')}
@@ -62,6 +71,7 @@ export function TaskCard({
           );
         })}
       </View>
+      {errorMessage !== null && <InlineError message={errorMessage} />}
       {draft.taskType === 'jump' && (
         <JumpFields draft={draft} onChange={onChange} />
       )}
@@ -77,25 +87,23 @@ export function TaskCard({
           onPress={() => navigation.navigate(isPro ? 'CodeSetup' : 'Paywall')}
         />
       )}
-      {errorMessage !== null && <InlineError message={errorMessage} />}
-      <PillButton
-        variant="text"
-        size="small"
-        icon="play-circle-outline"
-        label={t('editor.tryTask')}
-        onPress={onStartPractice}
-        style={styles.practiceButton}
-      />
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+  },
+  practiceButton: { margin: -spacing.sm, paddingHorizontal: spacing.sm },
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     rowGap: spacing.md,
   },
-  practiceButton: { marginVertical: -spacing.sm },
 });

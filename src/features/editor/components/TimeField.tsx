@@ -8,7 +8,7 @@ import { uses24HourClockAtom } from '../../../atoms/deviceStatusAtoms';
 import { TimeText } from '../../../components/TimeText';
 import { formatTime, formatTimeParts } from '../../../core/time/formatting';
 import { useServices } from '../../../hooks/useServices';
-import { radius, spacing } from '../../../theme/spacing';
+import { radius } from '../../../theme/spacing';
 import { useAppTheme } from '../../../theme/useAppTheme';
 
 interface TimeFieldProps {
@@ -62,5 +62,5 @@ export function TimeField({ time, onChange }: TimeFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { alignItems: 'center', padding: spacing.xs, borderRadius: radius.md },
+  field: { alignItems: 'center', borderRadius: radius.md },
 });

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useReportError } from '../../../hooks/useReportError';
 import { useServices } from '../../../hooks/useServices';
 import { type SoundId, SOUNDS } from '../../../models/Sound';
 
 const PREVIEW_DURATION_MS = 10_000;
 
 interface SoundPreview {
+  /** Whether the latest preview failed to play. */
+  hasFailed: boolean;
   playingSoundId: SoundId | null;
   /** Null stops the preview. */
   setPlayingSoundId: (soundId: SoundId | null) => void;
@@ -14,17 +15,19 @@ interface SoundPreview {
 
 /** A preview also stops after PREVIEW_DURATION_MS, in the background and on unmount. */
 export function useSoundPreview(): SoundPreview {
-  const { appLifecycle, clock, previewPlayer } = useServices();
-  const reportError = useReportError();
+  const { appLifecycle, clock, logger, previewPlayer } = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
   const [playingSoundId, setPlayingSoundId] = useState<SoundId | null>(null);
 
   useEffect(() => {
     if (playingSoundId === null) {
       return undefined;
     }
+    setHasFailed(false);
     previewPlayer.play(SOUNDS[playingSoundId].fileName).catch(error => {
       setPlayingSoundId(null);
-      reportError(error);
+      setHasFailed(true);
+      logger.logError(`Failed to preview sound ${playingSoundId}`, error);
     });
     const cancelTimer = clock.startTimer(
       () => setPlayingSoundId(null),
@@ -40,7 +43,7 @@ export function useSoundPreview(): SoundPreview {
       unsubscribe();
       previewPlayer.stop();
     };
-  }, [appLifecycle, clock, playingSoundId, previewPlayer, reportError]);
+  }, [appLifecycle, clock, logger, playingSoundId, previewPlayer]);
 
-  return { playingSoundId, setPlayingSoundId };
+  return { hasFailed, playingSoundId, setPlayingSoundId };
 }
