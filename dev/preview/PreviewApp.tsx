@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import { App } from '../../src/app/App';
+import { LockScreen } from './alarm/LockScreen';
+import { BillingControls } from './billing/BillingControls';
+import { CameraControls } from './camera/CameraControls';
+import type { PreviewProps } from './createPreviewServices';
+import { ClockControls } from './device/ClockControls';
+import { DeviceControls } from './device/DeviceControls';
+import { MotionControls } from './motion/MotionControls';
+import { PanelButton } from './panel/PanelButton';
+import { PanelSection } from './panel/PanelSection';
+import { PreviewLayout } from './PreviewLayout';
+import { HistoryControls } from './progress/HistoryControls';
+
+export function PreviewApp({ services }: PreviewProps): ReactElement {
+  const [isRunning, setIsRunning] = useState(true);
+  const [launchCount, setLaunchCount] = useState(1);
+
+  function quitApp(): void {
+    setIsRunning(false);
+    services.alarmPlayer.stop();
+  }
+
+  function launchApp(): void {
+    setLaunchCount(count => count + 1);
+    setIsRunning(true);
+  }
+
+  return (
+    <PreviewLayout
+      panel={
+        <>
+          <ClockControls services={services} />
+          <MotionControls services={services} />
+          <CameraControls services={services} />
+          <PanelSection title="App">
+            <PanelButton
+              label="Force-quit"
+              disabled={!isRunning}
+              onClick={quitApp}
+            />
+            <PanelButton
+              label="Launch"
+              disabled={isRunning}
+              onClick={launchApp}
+            />
+          </PanelSection>
+          <DeviceControls />
+          <BillingControls services={services} />
+          <HistoryControls services={services} onRelaunch={launchApp} />
+        </>
+      }
+    >
+      {isRunning ? (
+        <App key={launchCount} services={services} />
+      ) : (
+        <LockScreen services={services} onLaunch={launchApp} />
+      )}
+    </PreviewLayout>
+  );
+}
