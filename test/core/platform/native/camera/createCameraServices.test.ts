@@ -59,6 +59,11 @@ it.each([
 describe('featureExtractor', () => {
   const pixels = buildPixels([10, 20, 30, 255]);
 
+  // The library logs each load.
+  beforeAll(() => {
+    jest.spyOn(console, 'log').mockImplementation();
+  });
+
   it('loads the model once, at the first extraction', async () => {
     const { featureExtractor } = setUpServices();
     expect(native.loadAsset).not.toHaveBeenCalled();
