@@ -30,7 +30,7 @@ export const deviceStatusAtom = atom<DeviceStatus>({
   region: { uses24HourClock: false, firstDayOfWeek: 1 },
 });
 
-export const hasDeviceStatusAtom = atom(false);
+export const hasSystemAlarmStatusAtom = atom(false);
 
 export const isInForegroundAtom = atom(true);
 
@@ -51,28 +51,36 @@ export const firstDayOfWeekAtom = atom(
   get => get(deviceStatusAtom).region.firstDayOfWeek,
 );
 
-/** A failed read keeps the last known status, so that alarms still ring. */
+/** A failed read keeps its last known value and does not affect the others. */
 export const refreshDeviceStatusAtom = atom(
   null,
   async (get, set): Promise<void> => {
     const { logger, permissions, region, systemAlarm } = get(servicesAtom);
-    try {
-      const [notifications, camera, systemAlarmStatus] = await Promise.all([
-        permissions.getStatus('notifications'),
-        permissions.getStatus('camera'),
-        systemAlarm.getStatus(),
-      ]);
-      const status: DeviceStatus = {
-        permissions: { notifications, camera },
-        systemAlarm: systemAlarmStatus,
-        region: region.getSettings(),
-      };
-      set(deviceStatusAtom, previous =>
-        isEqual(previous, status) ? previous : status,
-      );
-      set(hasDeviceStatusAtom, true);
-    } catch (error) {
+
+    function logFailure(error: unknown): null {
       logger.logError('Failed to read the device status', error);
+      return null;
+    }
+
+    const [notifications, camera, systemAlarmStatus] = await Promise.all([
+      permissions.getStatus('notifications').catch(logFailure),
+      permissions.getStatus('camera').catch(logFailure),
+      systemAlarm.getStatus().catch(logFailure),
+    ]);
+    const previous = get(deviceStatusAtom);
+    const status: DeviceStatus = {
+      permissions: {
+        notifications: notifications ?? previous.permissions.notifications,
+        camera: camera ?? previous.permissions.camera,
+      },
+      systemAlarm: systemAlarmStatus ?? previous.systemAlarm,
+      region: region.getSettings(),
+    };
+    if (!isEqual(previous, status)) {
+      set(deviceStatusAtom, status);
+    }
+    if (systemAlarmStatus !== null) {
+      set(hasSystemAlarmStatusAtom, true);
     }
   },
 );

@@ -17,7 +17,7 @@ import {
 import { syncNotifications } from '../../core/schedule/syncNotifications';
 import {
   deviceStatusAtom,
-  hasDeviceStatusAtom,
+  hasSystemAlarmStatusAtom,
   isSystemAlarmActiveAtom,
   uses24HourClockAtom,
 } from '../deviceStatusAtoms';
@@ -44,7 +44,7 @@ const syncSystemAlarmAtom = atom(
   ): Promise<boolean> => {
     const { logger, systemAlarm } = get(servicesAtom);
     // An unknown authorization must not clear the rules that are already booked.
-    if (!get(hasDeviceStatusAtom)) {
+    if (!get(hasSystemAlarmStatusAtom)) {
       return false;
     }
     const { closedOccurrences, testAlarm } = get(storedStateAtom);
