@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme/spacing';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppIcon } from './AppIcon';
@@ -14,9 +15,7 @@ export function InlineError({ message }: InlineErrorProps): ReactElement {
   const { colors } = useAppTheme();
 
   // The alert role alone does not make VoiceOver or TalkBack speak.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert" style={styles.row}>

@@ -10,8 +10,8 @@ describe('SkyScene', () => {
   it('gives the sky and sun gradients of each instance distinct IDs', () => {
     renderWithTheme(
       <>
-        <SkyScene {...skyPresets.ringing} />
-        <SkyScene {...skyPresets.success} />
+        <SkyScene {...skyPresets.paywall} />
+        <SkyScene {...skyPresets.appMark} />
       </>,
     );
 

@@ -94,7 +94,7 @@ async function setProEnd(phone: SimulatedPhone, proEnd: Date) {
   }
 }
 
-export async function completeTasks(phone: SimulatedPhone) {
+async function completeTasks(phone: SimulatedPhone) {
   await phone.openApp();
   for (const { id } of phone.app.state.openSessions) {
     phone.checkInvariant(

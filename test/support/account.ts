@@ -25,21 +25,14 @@ export function storeAccount(
   return { token, profile };
 }
 
-export async function openSettings(setup: DeviceSetup = {}) {
-  const app = await renderSettings(setup);
-  // A dialog's animation measures its progress with Date.now.
-  jest.spyOn(Date, 'now').mockImplementation(() => jest.now());
-  return app;
-}
-
 export async function openSignIn(setup: DeviceSetup = {}) {
-  const app = await openSettings(setup);
+  const app = await renderSettings(setup);
   await app.press(/^Sign in/);
   return app;
 }
 
 export async function openAccount(setup: DeviceSetup = {}) {
-  const app = await openSettings({ configureDevice: storeAccount, ...setup });
+  const app = await renderSettings({ configureDevice: storeAccount, ...setup });
   await app.press(/Signed in with/);
   return app;
 }

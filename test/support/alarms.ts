@@ -6,11 +6,6 @@ import type { FakeDevice } from '../fakes/createFakeDevice';
 import type { DeviceSetup } from './prepareDevice';
 import { renderApp, type RenderedApp, runAndSettle } from './renderApp';
 
-// Animated reads Date.now, so a modal hides only if that follows the fake timers.
-beforeEach(() => {
-  jest.spyOn(Date, 'now').mockImplementation(() => jest.now());
-});
-
 /** The name of the row of `buildAlarm()`. */
 export const DEFAULT_ROW_NAME = /^6:30 AM/;
 

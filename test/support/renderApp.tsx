@@ -26,6 +26,8 @@ export async function runAndSettle(
 /** Launches the whole app on a fake device, past onboarding unless `settings` say otherwise. */
 export async function renderApp(setup: DeviceSetup = {}) {
   jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask'] });
+  // Animations measure their progress with Date.now.
+  jest.spyOn(Date, 'now').mockImplementation(() => jest.now());
   const device = await prepareDevice(setup);
   const user = userEvent.setup();
 

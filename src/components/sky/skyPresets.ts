@@ -14,32 +14,6 @@ export interface SkyComposition {
 }
 
 export const skyPresets = {
-  ringing: {
-    sky: 'night',
-    horizonRatio: 0.723,
-    sunYRatio: 0.753,
-    sunRadiusRatio: 0.195,
-  },
-  jump: {
-    sky: 'dawn',
-    horizonRatio: 0.806,
-    sunYRatio: 0.77,
-    sunRadiusRatio: 0.144,
-  },
-  success: {
-    sky: 'day',
-    horizonRatio: 0.735,
-    sunYRatio: 0.225,
-    sunRadiusRatio: 0.164,
-    hasMotionLines: true,
-  },
-  onboarding: {
-    sky: 'dawn',
-    horizonRatio: 0.51,
-    sunYRatio: 0.32,
-    sunRadiusRatio: 0.164,
-    hasMotionLines: true,
-  },
   paywall: {
     sky: 'dawn',
     horizonRatio: 0.71,

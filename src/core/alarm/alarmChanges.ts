@@ -4,11 +4,12 @@ import { formatISO } from 'date-fns/formatISO';
 import { type Alarm, alarmSchema, MAX_LABEL_LENGTH } from '../../models/Alarm';
 import type { AlarmDraft } from '../../models/AlarmDraft';
 import type { StoredState } from '../../models/StoredState';
-import type { Task } from '../../models/Task';
+import { type Task, taskSchema } from '../../models/Task';
 import { ActionError } from '../ActionError';
-import { isTaskLocked } from '../entitlement/access';
+import { isProAt } from '../entitlement/access';
 import { armAlarm } from '../schedule/arming';
 import { normalizeText } from '../text/characters';
+import { getRetainedExcludedDate, getTaskError } from './draftRules';
 import { getDraftTask } from './drafts';
 
 type AlarmRecords = Pick<StoredState, 'alarms' | 'photos' | 'codeSets'>;
@@ -20,16 +21,11 @@ function assertNotRinging(state: StoredState, alarmId: string): void {
 }
 
 function getValidTask(state: StoredState, draft: AlarmDraft, now: Date): Task {
-  if (isTaskLocked(draft.taskType, state.entitlement, now)) {
-    throw new ActionError('proRequired');
+  const errorCode = getTaskError(draft, isProAt(state.entitlement, now));
+  if (errorCode !== null) {
+    throw new ActionError(errorCode);
   }
-  const task = getDraftTask(draft);
-  if (task === null) {
-    throw new ActionError(
-      draft.taskType === 'photo' ? 'photoMissing' : 'codeMissing',
-    );
-  }
-  return task;
+  return taskSchema.parse(getDraftTask(draft));
 }
 
 function upsertRecord<Item extends { id: string }>(
@@ -64,23 +60,19 @@ export function saveDraft(
   const task = getValidTask(state, draft, now);
 
   const previous = state.alarms.find(({ id }) => id === draft.id);
-  const repeatDays = [...new Set(draft.repeatDays)].sort();
-  const hasSameSchedule =
-    previous?.time === draft.time &&
-    previous.repeatDays.join() === repeatDays.join();
-  // A printed code stays with the alarm when its task changes, so switching back needs no reprint.
   const alarm = alarmSchema.parse({
     ...draft,
     label: normalizeText(draft.label, MAX_LABEL_LENGTH),
-    repeatDays,
+    repeatDays: [...draft.repeatDays].sort(),
     enabled: true,
     photoId: task.type === 'photo' ? task.photo.id : null,
+    // A printed code stays with the alarm when its task changes, so switching back needs no reprint.
     codeSetId: draft.codeSet?.id ?? null,
     systemAlarmId: null,
     notificationIds: [],
     createdAt: previous?.createdAt ?? now.toISOString(),
     armedAfter: formatISO(now),
-    excludedDate: hasSameSchedule ? previous.excludedDate : null,
+    excludedDate: getRetainedExcludedDate(draft, previous),
   } satisfies Alarm);
 
   return removeUnusedRecords({

@@ -2,6 +2,7 @@ import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
 import type { NotificationTrigger } from '../platform/AlarmScheduler';
+import { parseTime } from '../time/wallClock';
 import type { AlarmSummary } from './AlarmSummary';
 
 export interface PlannedTrigger extends Pick<
@@ -23,7 +24,7 @@ interface BudgetRequest {
 
 const REPEAT_INTERVAL_MS = 30_000;
 const REPEAT_COUNT = 20;
-const REMINDER_TIME = { hours: 20, minutes: 0 };
+export const REMINDER_TIME = '20:00';
 
 /** Repeats keep to the occurrence's 30 s grid, so a refill reuses the pending ones. */
 function planRepeats(
@@ -45,8 +46,12 @@ export function planReminder(
   alarmTriggers: PlannedTrigger[],
   now: Date,
 ): PlannedTrigger | undefined {
+  const { hour, minute } = parseTime(REMINDER_TIME);
   for (const trigger of alarmTriggers) {
-    const reminderInstant = set(subDays(trigger.timestampMs, 1), REMINDER_TIME);
+    const reminderInstant = set(subDays(trigger.timestampMs, 1), {
+      hours: hour,
+      minutes: minute,
+    });
     if (reminderInstant > now) {
       return {
         ...trigger,

@@ -2,13 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { KEYS } from '../../../src/core/storage/keys';
 import type { FakeDevice } from '../../fakes/createFakeDevice';
-import {
-  openSettings,
-  queryAccountRow,
-  storeAccount,
-} from '../../support/account';
+import { queryAccountRow, storeAccount } from '../../support/account';
 import { buildAlarm, FIRST_OCCURRENCE } from '../../support/builders';
 import { renderApp } from '../../support/renderApp';
+import { renderSettings } from '../../support/settingsNavigation';
 
 function blockKeychain(device: FakeDevice) {
   jest
@@ -38,14 +35,14 @@ it.each([
 );
 
 it('offers no sign-in until the keychain is read', async () => {
-  await openSettings({ configureDevice: blockKeychain });
+  await renderSettings({ configureDevice: blockKeychain });
 
   expect(screen.getByText('Loading')).toBeOnTheScreen();
   expect(queryAccountRow(/^Sign in/)).not.toBeOnTheScreen();
 });
 
 it('clears a token that an earlier install left in the keychain', async () => {
-  const app = await openSettings({
+  const app = await renderSettings({
     configureDevice(device) {
       storeAccount(device);
       device.keyValueStore.entries.delete(KEYS.profile);
@@ -69,7 +66,7 @@ it('removes a cached profile that has no token', async () => {
 });
 
 it('reads the keychain again at the next foreground after a failure', async () => {
-  const app = await openSettings({
+  const app = await renderSettings({
     configureDevice(device) {
       storeAccount(device);
       jest
@@ -85,7 +82,7 @@ it('reads the keychain again at the next foreground after a failure', async () =
 });
 
 it('says that accounts are unavailable in a build without a server address', async () => {
-  await openSettings({
+  await renderSettings({
     configureDevice(device) {
       storeAccount(device);
       device.apiBaseUrl = null;

@@ -3,12 +3,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { TOKEN_LIFETIME_DAYS } from '../../fakes/FakeAccountServer';
 import {
   openAccount,
-  openSettings,
   queryAccountRow,
   sendSocketMessage,
   storeAccount,
 } from '../../support/account';
 import { renderApp, runAndSettle } from '../../support/renderApp';
+import { renderSettings } from '../../support/settingsNavigation';
 
 const SIGNED_IN = { configureDevice: storeAccount };
 
@@ -89,7 +89,7 @@ it('closes the WebSocket at sign-out', async () => {
 });
 
 it('signs out at foreground when the account was deleted in the meantime', async () => {
-  const app = await openSettings(SIGNED_IN);
+  const app = await renderSettings(SIGNED_IN);
   await app.setAppState('background');
   app.device.accountServer.profilesByToken.clear();
 
@@ -99,7 +99,7 @@ it('signs out at foreground when the account was deleted in the meantime', async
 });
 
 it('signs out when the token expires', async () => {
-  const app = await openSettings(SIGNED_IN);
+  const app = await renderSettings(SIGNED_IN);
 
   await app.advanceClock(TOKEN_LIFETIME_DAYS * millisecondsInDay);
 

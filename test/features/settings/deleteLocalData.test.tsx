@@ -11,7 +11,7 @@ import {
   buildSession,
   buildSettings,
 } from '../../support/builders';
-import { type RenderedApp, runAndSettle } from '../../support/renderApp';
+import { type RenderedApp } from '../../support/renderApp';
 import {
   readStoredState,
   renderSettings,
@@ -32,11 +32,6 @@ const STORED_DATA = {
 async function answerDeleteDialog(app: RenderedApp, answer: string) {
   await app.press('Delete all local data');
   await app.press(answer);
-  // The answer takes effect after the dialog's exit animation.
-  while (screen.queryByText('Delete all local data?')) {
-    await runAndSettle();
-  }
-  await runAndSettle();
 }
 
 test('Cancel deletes nothing', async () => {

@@ -37,7 +37,7 @@ export function ClockHeader({ hasAlarms }: ClockHeaderProps): ReactElement {
         variant="bodyLarge"
         style={[styles.centered, { color: colors.onSurfaceVariant }]}
       >
-        {format(now, t('alarms.dateFormats.clock'))}
+        {format(now, t('time.longDateFormat'))}
       </Text>
       {hasAlarms && (
         <StatusPill

@@ -9,12 +9,12 @@ import {
   entitlementAtom,
   nowAtom,
 } from '../../../atoms/stateAtoms';
+import { getDraftOccurrence } from '../../../core/alarm/draftRules';
 import { isTaskLocked } from '../../../core/entitlement/access';
 import { isOnceOnly } from '../../../core/schedule/occurrences';
 import { formatCountdown } from '../../../core/time/formatting';
 import type { AlarmDraft } from '../../../models/AlarmDraft';
 import { useAppTheme } from '../../../theme/useAppTheme';
-import { getDraftOccurrence } from '../services/draftRules';
 
 interface DraftCountdownProps {
   draft: AlarmDraft;

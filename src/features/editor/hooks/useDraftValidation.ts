@@ -8,9 +8,9 @@ import {
 } from '../../../atoms/readinessAtoms';
 import { snackbarAtom } from '../../../atoms/snackbarAtoms';
 import { isProAtom } from '../../../atoms/stateAtoms';
+import { getTaskError } from '../../../core/alarm/draftRules';
 import type { AlarmDraft } from '../../../models/AlarmDraft';
 import type { TaskType } from '../../../models/Task';
-import { getTaskError } from '../services/draftRules';
 
 interface DraftValidation {
   /** Appears after a failed validation, and disappears with its cause. */

@@ -60,7 +60,7 @@ export function RingingScreen({
           maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           style={styles.date}
         >
-          {format(now, t('ringing.dateFormat'))}
+          {format(now, t('time.longDateFormat'))}
         </Text>
         <TimeText
           size="ringing"

@@ -1,12 +1,13 @@
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { requestedTabAtom } from '../../../atoms/navigationAtoms';
 import { completedSessionAtom } from '../../../atoms/sessionActions';
 import { PillButton } from '../../../components/PillButton';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBackButton } from '../../../hooks/useBackButton';
 import type { OpenSession } from '../../../models/Session';
 import { spacing } from '../../../theme/spacing';
@@ -40,9 +41,7 @@ export function SuccessScreen({ session }: SuccessScreenProps): ReactElement {
 
   useBackButton(closeScreen);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <SuccessScene

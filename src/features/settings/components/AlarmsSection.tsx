@@ -9,12 +9,10 @@ import { updateSettingsAtom } from '../../../atoms/settingsActions';
 import { settingsAtom } from '../../../atoms/stateAtoms';
 import { ListRow } from '../../../components/ListRow';
 import { SectionCard } from '../../../components/SectionCard';
+import { REMINDER_TIME } from '../../../core/schedule/notificationBudget';
 import { formatTime } from '../../../core/time/formatting';
 import { SystemAlarmRow } from './SystemAlarmRow';
 import { ToggleRow } from './ToggleRow';
-
-/** The time for which `planReminder` books the notification. */
-const REMINDER_TIME = '20:00';
 
 export function AlarmsSection(): ReactElement {
   const { t } = useTranslation();
