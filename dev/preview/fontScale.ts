@@ -29,6 +29,13 @@ function getMaxFontScale(element: HTMLElement): number {
   return Infinity;
 }
 
+function canChangeTextSize({ type, target }: MutationRecord): boolean {
+  return (
+    type === 'childList' ||
+    (target instanceof Element && target.matches(TEXT_SELECTOR))
+  );
+}
+
 /** Scales the app's text as a phone's text size setting does. Returns a function that undoes it. */
 export function emulateFontScale(fontScale: number): () => void {
   // An animation overrides a style without changing the attributes that React owns.
@@ -60,8 +67,16 @@ export function emulateFontScale(fontScale: number): () => void {
     );
   }
 
-  const observer = new MutationObserver(applyOverrides);
-  observer.observe(document.body, { childList: true, subtree: true });
+  const observer = new MutationObserver(mutations => {
+    if (mutations.some(canChangeTextSize)) {
+      applyOverrides();
+    }
+  });
+  observer.observe(document.body, {
+    attributeFilter: ['class', 'style'],
+    childList: true,
+    subtree: true,
+  });
   applyOverrides();
 
   return () => {
