@@ -1,4 +1,4 @@
 import { atom } from 'jotai';
 
-/** Generated QR payloads that were neither saved nor printed. An atom, so that it survives a ringing alarm. */
+/** Generated QR payloads with no confirmed save or print. An atom, so that it survives a ringing alarm. */
 export const unexportedPayloadsAtom = atom<string[]>([]);

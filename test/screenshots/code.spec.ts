@@ -12,7 +12,7 @@ test('code setup and task', async ({ page, preview }) => {
   await preview.captureScreen('code-setup-generated');
   await preview.press('Done');
   await preview.captureScreen('code-setup-unexported');
-  await preview.press('Go back');
+  await preview.press('Not yet');
 
   await selectCameraSource(preview, 'Coffee jar code');
   await preview.press(/Scan existing code/);

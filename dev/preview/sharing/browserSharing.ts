@@ -1,6 +1,5 @@
 import type { Sharing } from '../../../src/core/platform/SharingServices';
 
-/** A browser reports the outcome of neither a download nor a print dialog, so both resolve to true. */
 export const browserSharing: Sharing = {
   async sharePng(pngBase64, fileName) {
     const link = document.createElement('a');
@@ -21,6 +20,7 @@ export const browserSharing: Sharing = {
     });
     frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
     frame.contentWindow?.print();
-    return true;
+    // Like Android, a browser does not report whether the user printed.
+    return false;
   },
 };

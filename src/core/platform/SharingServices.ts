@@ -1,10 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 
+/** Both methods resolve to true only if the system confirms success. False means canceled or unknown. */
 export interface Sharing {
-  /** Opens the share sheet. `fileName` ends in `.png`. Resolves to false if the user dismissed it. */
+  /** Opens the share sheet. `fileName` ends in `.png`. */
   sharePng(pngBase64: string, fileName: string): Promise<boolean>;
-  /** Opens the print dialog. Resolves to false if the user dismissed it, which only iOS reports. */
+  /** Opens the print dialog. */
   printHtml(html: string, jobName: string): Promise<boolean>;
 }
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import RNPrint from 'react-native-print';
 import Share from 'react-native-share';
 
@@ -20,6 +21,7 @@ export const sharing: Sharing = {
 
   async printHtml(html, jobName) {
     const printedJobName: unknown = await RNPrint.print({ html, jobName });
-    return typeof printedJobName === 'string';
+    // Android resolves with the job name even if the user canceled.
+    return Platform.OS === 'ios' && typeof printedJobName === 'string';
   },
 };

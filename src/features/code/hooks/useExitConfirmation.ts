@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { RequestConfirmation } from '../../../hooks/useConfirmation';
 import { useReportError } from '../../../hooks/useReportError';
 
-/** Asks before any way out of the screen while a generated code exists only on it. */
+/** Asks before any way out of the screen while a generated code has no confirmed copy. */
 export function useExitConfirmation(
   hasUnexportedCode: boolean,
   requestConfirmation: RequestConfirmation,
@@ -18,10 +18,9 @@ export function useExitConfirmation(
   const reportError = useReportError();
 
   async function exitIfConfirmed(action: NavigationAction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      ...t('code.unexportedDialog', { returnObjects: true }),
-      destructive: true,
-    });
+    const isConfirmed = await requestConfirmation(
+      t('code.unexportedDialog', { returnObjects: true }),
+    );
     if (isConfirmed) {
       navigation.dispatch(action);
     }

@@ -92,15 +92,21 @@ describe('printHtml', () => {
     ['Wake code', true],
     [null, false],
     [undefined, false],
-  ])(
-    'maps the native result %p to %s',
-    async (nativeResult, expectedResult) => {
-      const { sharing, print } = setUpSharing('ios');
-      print.mockResolvedValue(nativeResult);
+  ])('maps the iOS result %p to %s', async (nativeResult, expectedResult) => {
+    const { sharing, print } = setUpSharing('ios');
+    print.mockResolvedValue(nativeResult);
 
-      await expect(sharing.printHtml('<p>Code</p>', 'Wake code')).resolves.toBe(
-        expectedResult,
-      );
-    },
-  );
+    await expect(sharing.printHtml('<p>Code</p>', 'Wake code')).resolves.toBe(
+      expectedResult,
+    );
+  });
+
+  it('confirms nothing on Android, where a canceled dialog also returns the job name', async () => {
+    const { sharing, print } = setUpSharing('android');
+    print.mockResolvedValue('Wake code');
+
+    await expect(sharing.printHtml('<p>Code</p>', 'Wake code')).resolves.toBe(
+      false,
+    );
+  });
 });
