@@ -62,3 +62,22 @@ test('the panel refuses a malformed recording and replays a valid one', async ({
     '2 of 10 jumps',
   );
 });
+
+test('Success keeps its height when it is narrower than the window', async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 400, height: 640 });
+  await preview.open({ now: FIRST_OCCURRENCE, alarms: [buildAlarm()] });
+  // A display cutout at the side has the same effect.
+  await page.addStyleTag({ content: '#root { padding-left: 60px }' });
+  await preview.press('Start');
+
+  await performJumps(preview, 10);
+
+  await expect(page.getByText('Wake time')).toBeVisible();
+  const nearHill = page.locator('svg path').last();
+  // This waits until the bounding box is the same in two consecutive frames.
+  await (await nearHill.elementHandle())!.waitForElementState('stable');
+  await expect(nearHill).toBeInViewport();
+});

@@ -1,5 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { HorizonScreen } from '../../../components/HorizonScreen';
@@ -8,7 +13,7 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { spacing } from '../../../theme/spacing';
 import { darkTheme } from '../../../theme/themes';
 
-/** The sun's radius and the height of its area are fractions of the width. */
+/** The sun's radius and the height of its area are fractions of the window's width. */
 const METRICS = {
   regular: { sunRadiusRatio: 0.164, sunAreaRatio: 0.78, padding: spacing.xl },
   short: { sunRadiusRatio: 0.125, sunAreaRatio: 0.54, padding: spacing.md },
@@ -28,9 +33,11 @@ export function SuccessScene({
   const { sunRadiusRatio, sunAreaRatio, padding } =
     METRICS[useIsShortWindow() ? 'short' : 'regular'];
   const [sunAltitudeRatio, setSunAltitudeRatio] = useState(0);
+  // HorizonScreen sizes the halo from the window. In a smaller area, the sky would grow on every layout.
+  const sunAreaHeight = useWindowDimensions().width * sunAreaRatio;
 
   function centerSun({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const sunY = (layout.width * sunAreaRatio) / 2;
+    const sunY = sunAreaHeight / 2;
     setSunAltitudeRatio(1 - sunY / layout.height);
   }
 
@@ -47,7 +54,7 @@ export function SuccessScene({
         footer={<ThemeProvider theme={darkTheme}>{footer}</ThemeProvider>}
       >
         <View onLayout={centerSun} style={styles.sky}>
-          <View style={[styles.sunArea, { aspectRatio: 1 / sunAreaRatio }]} />
+          <View style={{ height: sunAreaHeight }} />
           <View style={[styles.content, { paddingHorizontal: padding }]}>
             {children}
           </View>
@@ -59,6 +66,5 @@ export function SuccessScene({
 
 const styles = StyleSheet.create({
   sky: { flexGrow: 1 },
-  sunArea: { width: '100%' },
   content: { gap: spacing.lg, paddingBottom: spacing.xxl },
 });
