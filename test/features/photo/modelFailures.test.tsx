@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { PHOTO_MODEL_VERSION } from '../../../src/core/photo/modelVersion';
 import { buildPhoto } from '../../support/builders';
-import { captureScene, renderCameraTask } from '../../support/camera';
+import {
+  captureScene,
+  renderCameraTask,
+  renderSavedAlarmSetup,
+} from '../../support/camera';
 import { performJumps } from '../../support/motion';
 import { getJumpCounter, isAlarmSounding } from '../../support/ringing';
 
@@ -93,3 +97,18 @@ it.each(['otherRoom', 'darkRoom'] as const)(
     expect(screen.queryByText(FALLBACK_LABEL)).toBeNull();
   },
 );
+
+it('offers no jumps in a practice run', async () => {
+  const app = await renderSavedAlarmSetup('Photo', {
+    photos: [OUTDATED_PHOTO],
+  });
+  app.device.photoFiles.files.clear();
+  await app.press('Done');
+  await app.press('Try the task now');
+
+  await captureScene(app, 'retake');
+  await captureScene(app, 'retake');
+
+  expect(screen.getByText("Couldn't compare")).toBeVisible();
+  expect(screen.queryByText(FALLBACK_LABEL)).toBeNull();
+});

@@ -19,6 +19,10 @@ export function PhotoTaskScreen(props: TaskProps<'photo'>): ReactElement {
   const { t } = useTranslation();
   const [failureCount, setFailureCount] = useState(0);
   const [isJumpFallback, setIsJumpFallback] = useState(jumpsCounted > 0);
+  // A practice run that ended with jumps would report that the photo works.
+  const isPractice = exitAction !== undefined;
+  const canFallBack =
+    !isPractice && failureCount >= MAX_COMPARISON_FAILURE_COUNT;
   const fallbackAction = {
     label: t('photo.task.jumpInstead', {
       jumpGoal: DEFAULT_JUMP_TASK.jumpGoal,
@@ -46,11 +50,7 @@ export function PhotoTaskScreen(props: TaskProps<'photo'>): ReactElement {
       caption={t('photo.task.promptCaption')}
       prompt={task.photo.hint ?? t('photo.task.generalPrompt')}
       exitAction={exitAction}
-      extraAction={
-        failureCount >= MAX_COMPARISON_FAILURE_COUNT
-          ? fallbackAction
-          : undefined
-      }
+      extraAction={canFallBack ? fallbackAction : undefined}
       onResult={handleResult}
     />
   );
