@@ -17,8 +17,8 @@ interface ProgressRingProps {
   progress: number;
   /** The accessible name. Screen readers read it instead of the children. */
   label: string;
-  size?: number;
-  strokeWidth?: number;
+  size: number;
+  strokeWidth: number;
   /** Centered inside the ring. */
   children?: ReactNode;
 }
@@ -26,8 +26,8 @@ interface ProgressRingProps {
 export function ProgressRing({
   progress,
   label,
-  size = 276,
-  strokeWidth = 20,
+  size,
+  strokeWidth,
   children,
 }: ProgressRingProps): ReactElement {
   const { colors } = useAppTheme();

@@ -20,7 +20,7 @@ const TEST_ALARM: TestAlarm = {
 };
 
 /** Launches into an alarm that has rung for two minutes, after a streak of two days. */
-function renderRingingApp(overrides: DeviceSetup = {}) {
+function renderLateAlarm(overrides: DeviceSetup = {}) {
   return renderApp({
     now: '2027-01-15T06:32',
     alarms: [buildAlarm()],
@@ -30,7 +30,7 @@ function renderRingingApp(overrides: DeviceSetup = {}) {
 }
 
 async function renderSuccess(overrides: DeviceSetup = {}) {
-  const app = await renderRingingApp(overrides);
+  const app = await renderLateAlarm(overrides);
   await completeJumpTask(app);
   return app;
 }
@@ -58,7 +58,7 @@ describe('Success', () => {
   });
 
   it('counts a morning that could not be saved', async () => {
-    const app = await renderRingingApp();
+    const app = await renderLateAlarm();
     jest
       .spyOn(app.device.keyValueStore, 'setMany')
       .mockRejectedValue(new Error('Write failed'));
@@ -69,7 +69,7 @@ describe('Success', () => {
   });
 
   it('shows the wake time while the history loads', async () => {
-    const app = await renderRingingApp();
+    const app = await renderLateAlarm();
     blockHistoryLoad(app);
 
     await completeJumpTask(app);
@@ -79,7 +79,7 @@ describe('Success', () => {
   });
 
   it('shows only the wake time if the history cannot be read', async () => {
-    const app = await renderRingingApp();
+    const app = await renderLateAlarm();
     failHistoryLoad(app);
 
     await completeJumpTask(app);

@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderEditor } from '../../support/alarms';
 import { performJumps, shakePhone } from '../../support/motion';
-import { renderApp } from '../../support/renderApp';
 import { getJumpCounter, isAlarmSounding } from '../../support/ringing';
 
 const PRACTICE_BUTTON = 'Try the task now';
-
-async function renderEditor() {
-  const app = await renderApp();
-  await app.press('Add alarm');
-  return app;
-}
 
 async function renderPractice() {
   const app = await renderEditor();
