@@ -1,4 +1,4 @@
-import { type ComponentProps, useCallback, useState } from 'react';
+import { type ComponentProps, useCallback, useEffect, useState } from 'react';
 
 import type { ConfirmDialog } from '../components/ConfirmDialog';
 
@@ -36,11 +36,22 @@ export function useConfirmation(): Confirmation {
     [],
   );
 
+  // A request that is replaced or unmounted before it resolves counts as cancelled.
+  const resolveRequest = request?.resolve;
+  useEffect(() => () => resolveRequest?.(false), [resolveRequest]);
+
+  // The dialog stays pressable during its exit animation, so only the first answer counts.
+  function recordAnswer(isConfirmed: boolean): void {
+    setRequest(current =>
+      current?.isConfirmed === null ? { ...current, isConfirmed } : current,
+    );
+  }
+
   const dialogProps = request && {
     ...request.content,
     visible: request.isConfirmed === null,
-    onConfirm: (): void => setRequest({ ...request, isConfirmed: true }),
-    onCancel: (): void => setRequest({ ...request, isConfirmed: false }),
+    onConfirm: (): void => recordAnswer(true),
+    onCancel: (): void => recordAnswer(false),
     onHidden: (): void => {
       setRequest(null);
       request.resolve(request.isConfirmed === true);
