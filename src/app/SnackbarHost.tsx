@@ -1,54 +1,62 @@
 import { atom, useAtom, useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 
 import { navigationStateAtom } from '../atoms/navigationAtoms';
-import { snackbarAtom } from '../atoms/snackbarAtoms';
+import { footerLayoutsAtom, snackbarAtom } from '../atoms/snackbarAtoms';
 import { activeSessionAtom } from '../atoms/stateAtoms';
-import { radius, spacing } from '../theme/spacing';
+import { MessageSnackbar } from './MessageSnackbar';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Clears the tab bar and the floating add button. */
-const TAB_SCREEN_OFFSET = 160;
+/** At the largest text size. */
+const TAB_BAR_HEIGHT = 76;
+/** The floating add button and its bottom margin. */
+const ADD_BUTTON_INSET = 76;
 
 const isRingingAtom = atom(get => get(activeSessionAtom) !== null);
-const isTabScreenVisibleAtom = atom(get => !get(navigationStateAtom)?.index);
+
+/** The height of the fixed controls at the bottom of the screen. */
+const bottomOffsetAtom = atom(get => {
+  const footerHeights = get(footerLayoutsAtom).map(({ height }) => height);
+  const isTabScreenVisible = !get(navigationStateAtom)?.index;
+  return isTabScreenVisible
+    ? TAB_BAR_HEIGHT + Math.max(ADD_BUTTON_INSET, ...footerHeights)
+    : Math.max(0, ...footerHeights);
+});
 
 export function SnackbarHost(): ReactElement | null {
   const [message, setMessage] = useAtom(snackbarAtom);
   const isRinging = useAtomValue(isRingingAtom);
-  const isTabScreenVisible = useAtomValue(isTabScreenVisibleAtom);
+  const bottomOffset = useAtomValue(bottomOffsetAtom);
 
-  // A message would cover the task's button, and be out of date afterwards.
+  // A message would cover part of the task, and be out of date afterwards.
   useEffect(() => {
     if (isRinging) {
       setMessage(null);
     }
   }, [isRinging, message, setMessage]);
 
+  // Paper's own timeout does not restart when one message replaces another.
+  useEffect(() => {
+    if (message === null) {
+      return;
+    }
+    const timeoutId = setTimeout(
+      () => setMessage(null),
+      message.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [message, setMessage]);
+
   if (message === null || isRinging) {
     return null;
   }
   return (
-    <Snackbar
+    <MessageSnackbar
       key={message.text}
-      visible
-      action={message.action}
-      duration={message.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-      onDismiss={() =>
-        setMessage(current => (current === message ? null : current))
-      }
-      wrapperStyle={isTabScreenVisible && styles.aboveTabBar}
-      style={styles.snackbar}
-    >
-      {message.text}
-    </Snackbar>
+      message={message}
+      bottomOffset={bottomOffset}
+      onDismiss={() => setMessage(null)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  aboveTabBar: { bottom: TAB_SCREEN_OFFSET },
-  snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.md },
-});

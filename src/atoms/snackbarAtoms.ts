@@ -11,6 +11,9 @@ export interface SnackbarMessage {
 
 export const snackbarAtom = atom<SnackbarMessage | null>(null);
 
+/** The mounted screen footers, which a snackbar must not cover. */
+export const footerLayoutsAtom = atom<{ height: number }[]>([]);
+
 export const reportErrorAtom = atom(null, (get, set, error: unknown): void => {
   if (error instanceof ActionError) {
     set(snackbarAtom, { text: i18n.t(`errors.${error.code}`) });

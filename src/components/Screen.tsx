@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme/spacing';
 import { useAppTheme } from '../theme/useAppTheme';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps {
   children: ReactNode;
@@ -38,9 +39,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
+  // Without a footer, content scrolls under the home indicator and ends above it.
+  const scrollInset = scrollable && !footer ? bottomInset : 0;
   const safeAreaStyle = {
     paddingTop: edges.includes('top') ? insets.top : 0,
-    paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
+    paddingBottom: bottomInset - scrollInset,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -57,9 +61,12 @@ export function Screen({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               style={styles.fill}
-              contentContainerStyle={[styles.content, contentStyle]}
+              contentContainerStyle={[
+                styles.scrollContent,
+                { paddingBottom: scrollInset },
+              ]}
             >
-              {children}
+              <View style={[styles.content, contentStyle]}>{children}</View>
             </ScrollView>
           ) : (
             <View style={[styles.fill, styles.content, contentStyle]}>
@@ -67,7 +74,7 @@ export function Screen({
             </View>
           )}
           {footer ? (
-            <View style={[styles.footer, footerStyle]}>{footer}</View>
+            <ScreenFooter style={footerStyle}>{footer}</ScreenFooter>
           ) : null}
         </View>
       </KeyboardAvoidingView>
@@ -77,16 +84,11 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
   },
 });

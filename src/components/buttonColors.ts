@@ -1,7 +1,14 @@
 import type { AppTheme } from '../theme/themes';
 
 export type ButtonVariant =
-  'primary' | 'accent' | 'tonal' | 'danger' | 'white' | 'text' | 'plain';
+  | 'primary'
+  | 'accent'
+  | 'tonal'
+  | 'danger'
+  | 'white'
+  | 'text'
+  | 'plain'
+  | 'inverse';
 
 interface ButtonColors {
   backgroundColor: string;
@@ -17,14 +24,6 @@ export function getButtonColors(
   variant: ButtonVariant,
   disabled: boolean,
 ): ButtonColors {
-  if (disabled) {
-    const isTransparent = variant === 'text' || variant === 'plain';
-    return {
-      backgroundColor: isTransparent ? 'transparent' : colors.surfaceDisabled,
-      color: colors.onSurfaceDisabled,
-    };
-  }
-
   const colorsByVariant: Record<ButtonVariant, ButtonColors> = {
     primary: { backgroundColor: colors.primary, color: colors.onPrimary },
     accent: { backgroundColor: colors.accent, color: colors.onAccent },
@@ -34,7 +33,16 @@ export function getButtonColors(
     white: { backgroundColor: '#FFFFFF', color: '#000000' },
     text: { backgroundColor: 'transparent', color: colors.primary },
     plain: { backgroundColor: 'transparent', color: colors.onSurface },
+    inverse: { backgroundColor: 'transparent', color: colors.inversePrimary },
   };
   const { backgroundColor, color } = colorsByVariant[variant];
+
+  if (disabled) {
+    const isTransparent = backgroundColor === 'transparent';
+    return {
+      backgroundColor: isTransparent ? 'transparent' : colors.surfaceDisabled,
+      color: colors.onSurfaceDisabled,
+    };
+  }
   return { backgroundColor, color, rippleColor: color + RIPPLE_ALPHA };
 }
