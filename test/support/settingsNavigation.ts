@@ -1,4 +1,3 @@
-import { loadState } from '../../src/core/storage/loadState';
 import type { DeviceSetup } from './prepareDevice';
 import { renderApp, type RenderedApp } from './renderApp';
 
@@ -22,8 +21,4 @@ export async function renderPaywall(setup?: DeviceSetup) {
 export async function startLifetimeTrial(app: RenderedApp) {
   await app.press(/Lifetime/, 'radio');
   await app.press('Start 7-day trial');
-}
-
-export async function readStoredState({ device }: RenderedApp) {
-  return (await loadState(device.keyValueStore)).state;
 }

@@ -5,6 +5,10 @@ export function requiresPro(taskType: TaskType): boolean {
   return taskType !== 'jump';
 }
 
+export function isSubscription({ source }: Entitlement): boolean {
+  return source === 'monthly' || source === 'yearly';
+}
+
 /** The instant at which Pro ends or ended. Null if no end is known. */
 export function getProEnd({ expiresAt, willRenew }: Entitlement): Date | null {
   return expiresAt === null || willRenew ? null : new Date(expiresAt);

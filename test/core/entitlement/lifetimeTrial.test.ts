@@ -5,7 +5,7 @@ import {
 import { FREE_ENTITLEMENT } from '../../../src/models/Entitlement';
 import { buildEntitlement } from '../../support/builders';
 
-test.each([
+it.each([
   ['2027-01-14T21:42:00.000Z', '2027-01-21T21:42:00.000Z'],
   ['2027-03-25T21:00:00.000Z', '2027-04-01T21:00:00.000Z'],
   ['2027-10-28T21:00:00.000Z', '2027-11-04T21:00:00.000Z'],
@@ -13,7 +13,7 @@ test.each([
   expect(createLifetimeTrial(new Date(start)).expiresAt).toBe(expectedEnd);
 });
 
-test.each([
+it.each([
   ['a new install', FREE_ENTITLEMENT, true],
   ['a paid entitlement', buildEntitlement({ source: 'monthly' }), false],
   [

@@ -10,7 +10,7 @@ function buildCancelledSubscription(expiresAt: string) {
   return buildEntitlement({ source: 'monthly', expiresAt });
 }
 
-test('a paid entitlement replaces the trial and keeps its start date', () => {
+it('a paid entitlement replaces the trial and keeps its start date', () => {
   const merged = mergeStoreEntitlement(TRIAL, buildEntitlement(), NOW);
 
   expect(merged).toEqual(
@@ -18,11 +18,11 @@ test('a paid entitlement replaces the trial and keeps its start date', () => {
   );
 });
 
-test('a store without Pro leaves the trial running', () => {
+it('a store without Pro leaves the trial running', () => {
   expect(mergeStoreEntitlement(TRIAL, FREE_ENTITLEMENT, NOW)).toBe(TRIAL);
 });
 
-test.each([
+it.each([
   ['2027-01-20T12:00:00.000Z', 'localTrial'],
   ['2027-01-20T12:00:00.001Z', 'monthly'],
 ])(
@@ -36,7 +36,7 @@ test.each([
   },
 );
 
-test.each([
+it.each([
   ['no Pro', FREE_ENTITLEMENT],
   ['an elapsed period', buildCancelledSubscription('2027-01-10T00:00:00.000Z')],
 ])('a store that reports %s ends paid Pro at `now`', (_name, reported) => {
@@ -45,7 +45,7 @@ test.each([
   expect(merged).toEqual({ ...FREE_ENTITLEMENT, expiresAt: NOW.toISOString() });
 });
 
-test('the end of paid Pro keeps the start date of a used trial', () => {
+it('the end of paid Pro keeps the start date of a used trial', () => {
   const { lifetimeTrialStartedAt } = TRIAL;
   const current = buildEntitlement({ lifetimeTrialStartedAt });
 
@@ -54,7 +54,7 @@ test('the end of paid Pro keeps the start date of a used trial', () => {
   expect(merged.lifetimeTrialStartedAt).toBe(lifetimeTrialStartedAt);
 });
 
-test('a later answer without Pro keeps the recorded end', () => {
+it('a later answer without Pro keeps the recorded end', () => {
   const ended = { ...FREE_ENTITLEMENT, expiresAt: '2027-01-10T00:00:00.000Z' };
 
   expect(mergeStoreEntitlement(ended, FREE_ENTITLEMENT, NOW)).toBe(ended);

@@ -11,7 +11,7 @@ async function createSubscription(planId: PlanId) {
   return { billing, clock };
 }
 
-test.each([
+it.each([
   ['monthly', '2027-02-21T12:00:00.000Z'],
   ['yearly', '2028-01-21T12:00:00.000Z'],
 ] as const)('%s renews until %s after its trial', async (planId, expiresAt) => {
@@ -25,7 +25,7 @@ test.each([
   });
 });
 
-test('a cancelled subscription ends with its period', async () => {
+it('a cancelled subscription ends with its period', async () => {
   const { billing, clock } = await createSubscription('monthly');
   billing.cancelRenewal();
 
@@ -34,7 +34,7 @@ test('a cancelled subscription ends with its period', async () => {
   expect((await billing.getEntitlement()).pro).toBe(false);
 });
 
-test('a former subscriber gets no second store trial', async () => {
+it('a former subscriber gets no second store trial', async () => {
   const { billing } = await createSubscription('monthly');
   billing.endPro();
 

@@ -2,11 +2,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { FREE_ENTITLEMENT } from '../../../src/models/Entitlement';
+import { readStoredState } from '../../support/alarms';
 import { buildEntitlement } from '../../support/builders';
-import {
-  readStoredState,
-  renderPaywall,
-} from '../../support/settingsNavigation';
+import { renderPaywall } from '../../support/settingsNavigation';
 
 const LATENCY_MS = 5000;
 const START_TRIAL = 'Start 7-day free trial';
@@ -17,7 +15,7 @@ const YEARLY = buildEntitlement({
 });
 
 describe('plans', () => {
-  test.each([
+  it.each([
     ['Yearly', '7-day free trial', '$19.99 / year'],
     ['Monthly', '7-day free trial', '$3.99 / month'],
     ['Lifetime', '7-day trial', '$39.99 once'],
@@ -30,7 +28,7 @@ describe('plans', () => {
     expect(plan.getByText(price)).toBeVisible();
   });
 
-  test('the terms follow the selected plan', async () => {
+  it('the terms follow the selected plan', async () => {
     const app = await renderPaywall();
 
     await app.press(/Monthly/, 'radio');
@@ -40,7 +38,7 @@ describe('plans', () => {
     ).toBeVisible();
   });
 
-  test('a slow store shows the loading state', async () => {
+  it('a slow store shows the loading state', async () => {
     await renderPaywall({
       configureDevice: ({ billing }) => (billing.latencyMs = LATENCY_MS),
     });
@@ -49,7 +47,7 @@ describe('plans', () => {
     expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
   });
 
-  test('an empty catalog shows the load failure', async () => {
+  it('an empty catalog shows the load failure', async () => {
     await renderPaywall({
       configureDevice: ({ billing }) =>
         jest.spyOn(billing, 'getPlans').mockResolvedValue([]),
@@ -58,7 +56,7 @@ describe('plans', () => {
     expect(screen.getByText("Couldn't load the plans")).toBeVisible();
   });
 
-  test('Retry loads the plans after a failure', async () => {
+  it('Retry loads the plans after a failure', async () => {
     const app = await renderPaywall({
       configureDevice: ({ billing }) => (billing.canLoadPlans = false),
     });
@@ -69,7 +67,7 @@ describe('plans', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
 
-  test('a checkout that large text enlarges scrolls with the plans', async () => {
+  it('a checkout that large text enlarges scrolls with the plans', async () => {
     await renderPaywall();
 
     fireEvent(screen.getByText('Jump alarms are always free.'), 'layout', {
@@ -82,7 +80,7 @@ describe('plans', () => {
 });
 
 describe('purchase', () => {
-  test.each([
+  it.each([
     [/Yearly/, 'yearly'],
     [/Monthly/, 'monthly'],
   ])('buying %s stores source %s', async (planName, source) => {
@@ -95,7 +93,7 @@ describe('purchase', () => {
     expect(entitlement).toMatchObject({ pro: true, source, willRenew: true });
   });
 
-  test('success returns to the previous screen with a confirmation', async () => {
+  it('success returns to the previous screen with a confirmation', async () => {
     const app = await renderPaywall();
 
     await app.press(START_TRIAL);
@@ -104,7 +102,7 @@ describe('purchase', () => {
     expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen();
   });
 
-  test('a purchase in progress disables the other store actions', async () => {
+  it('a purchase in progress disables the other store actions', async () => {
     const app = await renderPaywall();
     app.device.billing.latencyMs = LATENCY_MS;
 
@@ -115,7 +113,7 @@ describe('purchase', () => {
     expect(screen.getByRole('radio', { name: /Monthly/ })).toBeDisabled();
   });
 
-  test('a purchase that completes after Close leaves the current screen open', async () => {
+  it('a purchase that completes after Close leaves the current screen open', async () => {
     const app = await renderPaywall();
     app.device.billing.latencyMs = LATENCY_MS;
     await app.press(START_TRIAL);
@@ -126,7 +124,7 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: /Pro Yearly/ })).toBeVisible();
   });
 
-  test.each([
+  it.each([
     ['cancelled', "Cancelled. You weren't charged."],
     ['pending', 'Pro starts as soon as your payment is approved'],
     ['unavailable', 'Purchases are not available yet'],
@@ -141,7 +139,7 @@ describe('purchase', () => {
     expect((await readStoredState(app)).entitlement).toEqual(FREE_ENTITLEMENT);
   });
 
-  test('an offline purchase asks for a connection', async () => {
+  it('an offline purchase asks for a connection', async () => {
     const app = await renderPaywall();
     app.device.billing.isOffline = true;
 
@@ -151,7 +149,7 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: START_TRIAL })).toBeEnabled();
   });
 
-  test('a purchase that cannot be saved is reported', async () => {
+  it('a purchase that cannot be saved is reported', async () => {
     const app = await renderPaywall();
     jest
       .spyOn(app.device.keyValueStore, 'setMany')
@@ -164,7 +162,7 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
-  test('a restored purchase closes the paywall with Pro', async () => {
+  it('a restored purchase closes the paywall with Pro', async () => {
     const app = await renderPaywall();
     app.device.billing.entitlement = YEARLY;
 
@@ -174,7 +172,7 @@ describe('restore', () => {
     expect(screen.getByRole('button', { name: /Pro Yearly/ })).toBeVisible();
   });
 
-  test('an account without purchases has nothing to restore', async () => {
+  it('an account without purchases has nothing to restore', async () => {
     const app = await renderPaywall();
 
     await app.press('Restore');
@@ -184,14 +182,14 @@ describe('restore', () => {
 });
 
 describe('with Pro', () => {
-  test('a renewing subscriber sees the status and no plans', async () => {
+  it('a renewing subscriber sees the status and no plans', async () => {
     await renderPaywall({ entitlement: YEARLY });
 
     expect(screen.getByText('Pro Yearly · Renews June 1')).toBeVisible();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  test('Manage opens the subscriptions page', async () => {
+  it('Manage opens the subscriptions page', async () => {
     const app = await renderPaywall({ entitlement: YEARLY });
 
     await app.press('Manage subscription');
@@ -200,7 +198,7 @@ describe('with Pro', () => {
     expect(linking.openURL).toHaveBeenCalledWith(billing.subscriptionsUrl);
   });
 
-  test('Lifetime is a purchase during a cancelled subscription', async () => {
+  it('Lifetime is a purchase during a cancelled subscription', async () => {
     const app = await renderPaywall({
       entitlement: { ...YEARLY, willRenew: false },
     });

@@ -4,6 +4,7 @@ import {
   type Entitlement,
   FREE_ENTITLEMENT,
 } from '../../../src/models/Entitlement';
+import { readStoredState } from '../../support/alarms';
 import {
   buildCodeAlarmState,
   buildEntitlement,
@@ -15,7 +16,6 @@ import {
   runAndSettle,
 } from '../../support/renderApp';
 import {
-  readStoredState,
   renderPaywall,
   renderSettings,
 } from '../../support/settingsNavigation';
@@ -33,7 +33,7 @@ function listPendingTriggers({ device }: RenderedApp) {
   }));
 }
 
-test('launch stores a purchase from another phone', async () => {
+it('launch stores a purchase from another phone', async () => {
   const app = await renderApp({
     configureDevice: ({ billing }) => (billing.entitlement = MONTHLY),
   });
@@ -41,7 +41,7 @@ test('launch stores a purchase from another phone', async () => {
   expect((await readStoredState(app)).entitlement).toEqual(MONTHLY);
 });
 
-test('foreground shows a renewal that was cancelled in the store', async () => {
+it('foreground shows a renewal that was cancelled in the store', async () => {
   const app = await renderSettings({ entitlement: MONTHLY });
   await app.setAppState('background');
   app.device.billing.cancelRenewal();
@@ -51,7 +51,7 @@ test('foreground shows a renewal that was cancelled in the store', async () => {
   expect(screen.getByText('Ends February 1')).toBeVisible();
 });
 
-test('an unchanged answer writes nothing', async () => {
+it('an unchanged answer writes nothing', async () => {
   const app = await renderApp({ entitlement: MONTHLY });
   const setMany = jest.spyOn(app.device.keyValueStore, 'setMany');
 
@@ -60,7 +60,7 @@ test('an unchanged answer writes nothing', async () => {
   expect(setMany).not.toHaveBeenCalled();
 });
 
-test('an alarm rings while the store has not answered', async () => {
+it('an alarm rings while the store has not answered', async () => {
   const app = await renderApp({
     ...buildCodeAlarmState(),
     now: FIRST_OCCURRENCE,
@@ -70,7 +70,7 @@ test('an alarm rings while the store has not answered', async () => {
   expect(app.device.alarmPlayer.playingFileName).not.toBeNull();
 });
 
-test('offline, a renewing subscription outlasts its period', async () => {
+it('offline, a renewing subscription outlasts its period', async () => {
   const app = await renderApp({
     entitlement: MONTHLY,
     now: '2027-03-01T12:00',
@@ -80,7 +80,7 @@ test('offline, a renewing subscription outlasts its period', async () => {
   expect((await readStoredState(app)).entitlement).toEqual(MONTHLY);
 });
 
-test('an unexpected store error is logged and keeps Pro', async () => {
+it('an unexpected store error is logged and keeps Pro', async () => {
   const error = new Error('Store connection lost');
 
   const app = await renderApp({
@@ -94,7 +94,7 @@ test('an unexpected store error is logged and keeps Pro', async () => {
   expect((await readStoredState(app)).entitlement).toEqual(MONTHLY);
 });
 
-test('a stale refresh does not overwrite a purchase', async () => {
+it('a stale refresh does not overwrite a purchase', async () => {
   const app = await renderPaywall();
   let resolveRefresh!: (entitlement: Entitlement) => void;
   jest
@@ -108,7 +108,7 @@ test('a stale refresh does not overwrite a purchase', async () => {
   expect((await readStoredState(app)).entitlement.source).toBe('yearly');
 });
 
-test('the end of Pro replaces a code alarm with one notification that it is off', async () => {
+it('the end of Pro replaces a code alarm with one notification that it is off', async () => {
   const app = await renderApp(buildCodeAlarmState());
   app.device.billing.endPro();
 
@@ -119,7 +119,7 @@ test('the end of Pro replaces a code alarm with one notification that it is off'
   ]);
 });
 
-test('an end that the store reports days late still gets the notification', async () => {
+it('an end that the store reports days late still gets the notification', async () => {
   const app = await renderApp(buildCodeAlarmState({ entitlement: MONTHLY }));
   app.device.billing.entitlement = {
     ...FREE_ENTITLEMENT,

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createLifetimeTrial } from '../../../src/core/entitlement/lifetimeTrial';
+import { readStoredState } from '../../support/alarms';
 import { DEFAULT_NOW } from '../../support/builders';
 import {
   openPaywall,
-  readStoredState,
   renderPaywall,
   renderSettings,
   startLifetimeTrial,
@@ -13,7 +13,7 @@ import {
 const TRIAL = createLifetimeTrial(new Date(DEFAULT_NOW));
 const TRIAL_END = '2027-01-21T22:42';
 
-test('the first choice of Lifetime starts a local trial of 7 days', async () => {
+it('the first choice of Lifetime starts a local trial of 7 days', async () => {
   const app = await renderPaywall();
 
   await startLifetimeTrial(app);
@@ -25,7 +25,7 @@ test('the first choice of Lifetime starts a local trial of 7 days', async () => 
   });
 });
 
-test('the second choice of Lifetime offers no trial', async () => {
+it('the second choice of Lifetime offers no trial', async () => {
   const app = await renderPaywall();
   await startLifetimeTrial(app);
   await openPaywall(app);
@@ -36,7 +36,7 @@ test('the second choice of Lifetime offers no trial', async () => {
   expect(screen.getByRole('button', { name: 'Buy Lifetime' })).toBeVisible();
 });
 
-test('buying Lifetime during the trial removes the expiry', async () => {
+it('buying Lifetime during the trial removes the expiry', async () => {
   const app = await renderPaywall({ entitlement: TRIAL });
   await app.press(/Lifetime/, 'radio');
 
@@ -48,7 +48,7 @@ test('buying Lifetime during the trial removes the expiry', async () => {
   });
 });
 
-test('the trial starts offline, without the plans', async () => {
+it('the trial starts offline, without the plans', async () => {
   const app = await renderPaywall({
     configureDevice: ({ billing }) => {
       billing.isOffline = true;
@@ -61,7 +61,7 @@ test('the trial starts offline, without the plans', async () => {
   expect((await readStoredState(app)).entitlement).toEqual(TRIAL);
 });
 
-test('a used trial is not offered when the plans fail to load', async () => {
+it('a used trial is not offered when the plans fail to load', async () => {
   await renderPaywall({
     entitlement: TRIAL,
     now: TRIAL_END,
@@ -72,7 +72,7 @@ test('a used trial is not offered when the plans fail to load', async () => {
   expect(screen.queryByText(/7-day trial/)).toBeNull();
 });
 
-test.each([
+it.each([
   ['2027-01-21T22:41', 'Pro trial'],
   [TRIAL_END, 'Free plan'],
 ])('at %s the plan is "%s"', async (now, expectedPlanName) => {
@@ -83,7 +83,7 @@ test.each([
   expect(screen.getByText(expectedPlanName)).toBeVisible();
 });
 
-test('the trial stays expired after the clock is moved back', async () => {
+it('the trial stays expired after the clock is moved back', async () => {
   const app = await renderSettings({ entitlement: TRIAL });
   await app.setClock(TRIAL_END);
   app.killApp();
@@ -97,7 +97,7 @@ test('the trial stays expired after the clock is moved back', async () => {
   expect((await readStoredState(app)).entitlement.pro).toBe(false);
 });
 
-test.each([
+it.each([
   ['an empty', false],
   ['a failed', true],
 ])('%s restore keeps the trial', async (_name, isOffline) => {

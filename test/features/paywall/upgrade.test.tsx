@@ -21,7 +21,7 @@ async function upgradeLockedAlarm() {
   return app;
 }
 
-test('an upgrade returns to the editor with the draft intact', async () => {
+it('an upgrade returns to the editor with the draft intact', async () => {
   const app = await renderApp();
   await app.press('Add alarm');
   await app.user.type(screen.getByLabelText('Label'), 'Gym');
@@ -33,7 +33,7 @@ test('an upgrade returns to the editor with the draft intact', async () => {
   expect(screen.queryByRole('radio', { name: /needs Pro/ })).toBeNull();
 });
 
-test('an upgrade schedules a locked alarm for its next occurrence', async () => {
+it('an upgrade schedules a locked alarm for its next occurrence', async () => {
   const { device } = await upgradeLockedAlarm();
 
   const firstTrigger = device.alarmScheduler.pendingTriggers.find(
@@ -43,7 +43,7 @@ test('an upgrade schedules a locked alarm for its next occurrence', async () => 
   expect(firstTrigger?.timestampMs).toBe(Date.parse('2027-01-18T06:30'));
 });
 
-test('an upgrade creates no session for the locked days', async () => {
+it('an upgrade creates no session for the locked days', async () => {
   const { device } = await upgradeLockedAlarm();
 
   const keys = await device.keyValueStore.getAllKeys();

@@ -14,13 +14,13 @@ afterEach(() => {
   Platform.OS = 'ios';
 });
 
-test('shows the app version', async () => {
+it('shows the app version', async () => {
   await renderAbout();
 
   expect(screen.getByText(`Version ${version}`)).toBeVisible();
 });
 
-test('Privacy says what stays on the phone', async () => {
+it('Privacy says what stays on the phone', async () => {
   const app = await renderAbout();
 
   await app.press('Privacy');
@@ -28,7 +28,7 @@ test('Privacy says what stays on the phone', async () => {
   expect(screen.getByText(/never uploads your alarms/)).toBeVisible();
 });
 
-test.each([
+it.each([
   ['android', 1],
   ['ios', 0],
 ] as const)(
@@ -43,7 +43,7 @@ test.each([
   },
 );
 
-test("Licenses shows a package's copyright and license text", async () => {
+it("Licenses shows a package's copyright and license text", async () => {
   const app = await renderAbout();
   await app.press('Licenses');
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { darkTheme } from '../../../src/theme/themes';
 import { renderSettings } from '../../support/settingsNavigation';
 
-test('choosing Dark changes the theme', async () => {
+it('choosing Dark changes the theme', async () => {
   const app = await renderSettings();
   await app.press('Appearance');
 
@@ -14,7 +14,7 @@ test('choosing Dark changes the theme', async () => {
   });
 });
 
-test('choosing 24-hour changes the times on other screens', async () => {
+it('choosing 24-hour changes the times on other screens', async () => {
   const app = await renderSettings();
   await app.press('Appearance');
 

@@ -11,7 +11,7 @@ function listReminderInstants({ alarmScheduler }: FakeDevice) {
 }
 
 describe('system alarm', () => {
-  test('is hidden where the OS has none', async () => {
+  it('is hidden where the OS has none', async () => {
     await renderSettings({
       configureDevice: ({ systemAlarm }) =>
         (systemAlarm.status.authorization = 'unsupported'),
@@ -20,7 +20,7 @@ describe('system alarm', () => {
     expect(screen.queryByText('System alarm')).toBeNull();
   });
 
-  test('turning it off removes the system rules', async () => {
+  it('turning it off removes the system rules', async () => {
     const app = await renderSettings({ alarms: [buildAlarm()] });
 
     await app.press('System alarm', 'switch');
@@ -28,7 +28,7 @@ describe('system alarm', () => {
     expect(app.device.systemAlarm.schedule.rules).toEqual([]);
   });
 
-  test('turning it on asks for authorization and books the alarms', async () => {
+  it('turning it on asks for authorization and books the alarms', async () => {
     const app = await renderSettings({
       alarms: [buildAlarm()],
       settings: buildSettings({ systemAlarmsEnabled: false }),
@@ -42,7 +42,7 @@ describe('system alarm', () => {
     expect(app.device.systemAlarm.schedule.rules).toHaveLength(1);
   });
 
-  test("a denied authorization keeps it off and links to the phone's settings", async () => {
+  it("a denied authorization keeps it off and links to the phone's settings", async () => {
     const app = await renderSettings({
       configureDevice: ({ systemAlarm }) =>
         (systemAlarm.status.authorization = 'denied'),
@@ -62,7 +62,7 @@ describe('evening reminder', () => {
   const NOON = '2027-01-15T12:00';
   const alarms = [buildAlarm({ armedAfter: NOON })];
 
-  test('turning it on books it for the displayed time', async () => {
+  it('turning it on books it for the displayed time', async () => {
     const app = await renderSettings({
       alarms,
       now: NOON,
@@ -77,7 +77,7 @@ describe('evening reminder', () => {
     ]);
   });
 
-  test('turning it off cancels it', async () => {
+  it('turning it off cancels it', async () => {
     const app = await renderSettings({ alarms, now: NOON });
 
     await app.press('Evening reminder', 'switch');
@@ -87,7 +87,7 @@ describe('evening reminder', () => {
 });
 
 describe('readiness row', () => {
-  test.each([
+  it.each([
     ['Everything looks good', {}],
     ['1 thing needs a look', { isPowerSaveMode: true }],
     ['2 things need a look', { isPowerSaveMode: true, volume: 0 }],
@@ -101,7 +101,7 @@ describe('readiness row', () => {
   });
 });
 
-test.each([
+it.each([
   [/Will my alarm ring/, 'Will my alarm ring?'],
   [/Replay tutorial/, /No snooze/],
   [/Safety notice/, 'Safety notice'],

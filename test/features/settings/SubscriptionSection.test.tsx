@@ -6,7 +6,7 @@ import { renderSettings } from '../../support/settingsNavigation';
 
 const expiresAt = '2027-01-19T12:00:00.000Z';
 
-test.each([
+it.each([
   ['Free plan', 'Get Pro for photo and code alarms', FREE_ENTITLEMENT],
   [
     'Free plan',
@@ -32,16 +32,31 @@ test.each([
   expect(within(row).getByText(status)).toBeVisible();
 });
 
-test("Manage opens the store's subscriptions page", async () => {
-  const app = await renderSettings();
+it.each([
+  ['the free plan', FREE_ENTITLEMENT],
+  ['the local trial', buildEntitlement({ source: 'localTrial', expiresAt })],
+  ['Lifetime', buildEntitlement()],
+])('omits Manage for %s', async (_name, entitlement) => {
+  await renderSettings({ entitlement });
 
-  await app.press('Manage subscription');
-
-  const { billing, linking } = app.device;
-  expect(linking.openURL).toHaveBeenCalledWith(billing.subscriptionsUrl);
+  expect(screen.queryByText('Manage subscription')).toBeNull();
 });
 
-test('Restore brings a purchase back', async () => {
+it.each(['monthly', 'yearly'] as const)(
+  "opens the store's page to manage a %s subscription",
+  async source => {
+    const app = await renderSettings({
+      entitlement: buildEntitlement({ source, expiresAt }),
+    });
+
+    await app.press('Manage subscription');
+
+    const { billing, linking } = app.device;
+    expect(linking.openURL).toHaveBeenCalledWith(billing.subscriptionsUrl);
+  },
+);
+
+it('Restore brings a purchase back', async () => {
   const app = await renderSettings();
   app.device.billing.entitlement = buildEntitlement();
 
@@ -50,7 +65,7 @@ test('Restore brings a purchase back', async () => {
   expect(screen.getByText('Pro Lifetime')).toBeVisible();
 });
 
-test('Restore shows progress until the store answers', async () => {
+it('Restore shows progress until the store answers', async () => {
   const app = await renderSettings();
   app.device.billing.latencyMs = 5000;
 
@@ -59,7 +74,7 @@ test('Restore shows progress until the store answers', async () => {
   expect(screen.getByLabelText('Restoring')).toBeVisible();
 });
 
-test.each([
+it.each([
   ['No purchases to restore', false],
   ['No connection, try again', true],
 ])('Restore keeps Pro after "%s"', async (expectedMessage, isOffline) => {

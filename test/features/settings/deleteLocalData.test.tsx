@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { KEY_PREFIXES } from '../../../src/core/storage/keys';
 import { FREE_ENTITLEMENT } from '../../../src/models/Entitlement';
 import { DEFAULT_SETTINGS } from '../../../src/models/Settings';
+import { readStoredState } from '../../support/alarms';
 import {
   buildAlarm,
   buildCodeSet,
@@ -12,10 +13,7 @@ import {
   buildSettings,
 } from '../../support/builders';
 import { type RenderedApp } from '../../support/renderApp';
-import {
-  readStoredState,
-  renderSettings,
-} from '../../support/settingsNavigation';
+import { renderSettings } from '../../support/settingsNavigation';
 
 const STORED_DATA = {
   alarms: [
@@ -34,7 +32,7 @@ async function answerDeleteDialog(app: RenderedApp, answer: string) {
   await app.press(answer);
 }
 
-test('Cancel deletes nothing', async () => {
+it('Cancel deletes nothing', async () => {
   const app = await renderSettings(STORED_DATA);
 
   await answerDeleteDialog(app, 'Cancel');
@@ -42,7 +40,7 @@ test('Cancel deletes nothing', async () => {
   expect((await readStoredState(app)).alarms).toHaveLength(2);
 });
 
-test('removes alarms, history, photos and codes', async () => {
+it('removes alarms, history, photos and codes', async () => {
   const app = await renderSettings(STORED_DATA);
 
   await answerDeleteDialog(app, 'Delete');
@@ -55,7 +53,7 @@ test('removes alarms, history, photos and codes', async () => {
   expect(await app.device.photoFiles.listFileNames()).toEqual([]);
 });
 
-test('cancels everything scheduled', async () => {
+it('cancels everything scheduled', async () => {
   const app = await renderSettings(STORED_DATA);
 
   await answerDeleteDialog(app, 'Delete');
@@ -64,7 +62,7 @@ test('cancels everything scheduled', async () => {
   expect(app.device.systemAlarm.schedule.rules).toEqual([]);
 });
 
-test('resets the settings and returns to onboarding', async () => {
+it('resets the settings and returns to onboarding', async () => {
   const app = await renderSettings(STORED_DATA);
 
   await answerDeleteDialog(app, 'Delete');
@@ -73,7 +71,7 @@ test('resets the settings and returns to onboarding', async () => {
   expect(screen.getByRole('heading', { name: /No snooze/ })).toBeVisible();
 });
 
-test('removes the session token', async () => {
+it('removes the session token', async () => {
   const app = await renderSettings();
   await app.device.keychain.writeSecret('session-token');
 
@@ -82,7 +80,7 @@ test('removes the session token', async () => {
   expect(await app.device.keychain.readSecret()).toBeNull();
 });
 
-test('keeps the start date of a used trial', async () => {
+it('keeps the start date of a used trial', async () => {
   const entitlement = {
     ...FREE_ENTITLEMENT,
     lifetimeTrialStartedAt: '2026-12-01T12:00:00.000Z',
@@ -94,7 +92,7 @@ test('keeps the start date of a used trial', async () => {
   expect((await readStoredState(app)).entitlement).toEqual(entitlement);
 });
 
-test('reads a purchase from the store again', async () => {
+it('reads a purchase from the store again', async () => {
   const app = await renderSettings(STORED_DATA);
 
   await answerDeleteDialog(app, 'Delete');
@@ -102,7 +100,7 @@ test('reads a purchase from the store again', async () => {
   expect((await readStoredState(app)).entitlement.source).toBe('lifetime');
 });
 
-test('a storage failure is reported and keeps the alarms', async () => {
+it('a storage failure is reported and keeps the alarms', async () => {
   const app = await renderSettings(STORED_DATA);
   jest
     .spyOn(app.device.keyValueStore, 'setMany')

@@ -10,6 +10,7 @@ import { entitlementAtom, nowAtom } from '../../../atoms/stateAtoms';
 import { AppIcon } from '../../../components/AppIcon';
 import { PillButton } from '../../../components/PillButton';
 import { SectionCard } from '../../../components/SectionCard';
+import { isSubscription } from '../../../core/entitlement/access';
 import { describeEntitlement } from '../../../core/entitlement/describeEntitlement';
 import { useReportError } from '../../../hooks/useReportError';
 import { spacing } from '../../../theme/spacing';
@@ -52,7 +53,7 @@ export function AlreadyProView(): ReactElement {
           {t('paywall.currentPlan', { ...description })}
         </Text>
       </SectionCard>
-      {entitlement.willRenew && (
+      {isSubscription(entitlement) && (
         <PillButton
           label={t('paywall.manage')}
           variant="text"

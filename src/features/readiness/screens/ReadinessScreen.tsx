@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,10 @@ import {
   readinessChecksAtom,
   readinessProblemsAtom,
 } from '../../../atoms/readinessAtoms';
+import { BackHeader } from '../../../components/BackHeader';
 import { PillButton } from '../../../components/PillButton';
 import { ReadinessBanner } from '../../../components/ReadinessBanner';
 import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useMotionSensorCheck } from '../../../hooks/useMotionSensorCheck';
 import { useReportError } from '../../../hooks/useReportError';
 import { spacing } from '../../../theme/spacing';
@@ -25,7 +24,6 @@ import { ReadinessSummary } from '../components/ReadinessSummary';
 export function ReadinessScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const navigation = useNavigation();
   const checks = useAtomValue(readinessChecksAtom);
   const problems = useAtomValue(readinessProblemsAtom);
   const checkMotionSensor = useSetAtom(checkMotionSensorAtom);
@@ -43,18 +41,7 @@ export function ReadinessScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('readiness.title')}
-          leadingAction={{
-            icon: 'arrow-left',
-            label: t('common.back'),
-            onPress: navigation.goBack,
-          }}
-        />
-      }
-    >
+    <Screen header={<BackHeader title={t('readiness.title')} />}>
       <ReadinessSummary
         problemCount={problems.length}
         hasPendingCheck={checks.some(({ result }) => result === 'pending')}

@@ -40,7 +40,7 @@ export function AlarmsSection(): ReactElement {
         icon={
           problemCount === 0 ? 'shield-check-outline' : 'shield-alert-outline'
         }
-        title={t('settings.alarms.readiness')}
+        title={t('readiness.title')}
         description={t('settings.alarms.problems', { count: problemCount })}
         showChevron
         onPress={() => navigation.navigate('Readiness')}

@@ -12,6 +12,7 @@ import { snackbarAtom } from '../../../atoms/snackbarAtoms';
 import { entitlementAtom, nowAtom } from '../../../atoms/stateAtoms';
 import { ListRow } from '../../../components/ListRow';
 import { SectionCard } from '../../../components/SectionCard';
+import { isSubscription } from '../../../core/entitlement/access';
 import { describeEntitlement } from '../../../core/entitlement/describeEntitlement';
 import { useReportError } from '../../../hooks/useReportError';
 import { useAppTheme } from '../../../theme/useAppTheme';
@@ -25,8 +26,9 @@ export function SubscriptionSection(): ReactElement {
   const openSubscriptionsPage = useSetAtom(openSubscriptionsPageAtom);
   const restorePurchases = useSetAtom(restorePurchasesAtom);
   const [isRestoring, setIsRestoring] = useState(false);
+  const entitlement = useAtomValue(entitlementAtom);
   const { planName, status } = describeEntitlement(
-    useAtomValue(entitlementAtom),
+    entitlement,
     useAtomValue(nowAtom),
   );
 
@@ -47,13 +49,15 @@ export function SubscriptionSection(): ReactElement {
         showChevron
         onPress={() => navigation.navigate('Paywall')}
       />
-      <ListRow
-        icon="credit-card-outline"
-        title={t('paywall.manage')}
-        onPress={() => {
-          openSubscriptionsPage().catch(reportError);
-        }}
-      />
+      {isSubscription(entitlement) && (
+        <ListRow
+          icon="credit-card-outline"
+          title={t('paywall.manage')}
+          onPress={() => {
+            openSubscriptionsPage().catch(reportError);
+          }}
+        />
+      )}
       <ListRow
         icon="restore"
         title={t('settings.subscription.restore')}

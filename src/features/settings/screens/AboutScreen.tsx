@@ -6,13 +6,13 @@ import { Text } from 'react-native-paper';
 
 import { version } from '../../../../package.json';
 import { AppMark } from '../../../components/AppMark';
+import { BackHeader } from '../../../components/BackHeader';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SectionCard } from '../../../components/SectionCard';
 import { spacing } from '../../../theme/spacing';
 import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { useAppTheme } from '../../../theme/useAppTheme';
-import { SettingsHeader } from '../components/SettingsHeader';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function AboutScreen(): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <Screen header={<SettingsHeader title={t('settings.about.title')} />}>
+    <Screen header={<BackHeader title={t('settings.about.title')} />}>
       <View style={styles.identity}>
         <AppMark size={104} />
         <Text

@@ -7,6 +7,7 @@ import { deviceStatusAtom } from '../../../atoms/deviceStatusAtoms';
 import { updateSettingsAtom } from '../../../atoms/settingsActions';
 import { settingsAtom } from '../../../atoms/stateAtoms';
 import { AppIcon } from '../../../components/AppIcon';
+import { BackHeader } from '../../../components/BackHeader';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SectionCard } from '../../../components/SectionCard';
@@ -14,7 +15,6 @@ import { formatTime } from '../../../core/time/formatting';
 import { useReportError } from '../../../hooks/useReportError';
 import { THEME_PREFERENCES, TIME_FORMATS } from '../../../models/Settings';
 import { useAppTheme } from '../../../theme/useAppTheme';
-import { SettingsHeader } from '../components/SettingsHeader';
 
 const THEME_ICONS = {
   system: 'cellphone',
@@ -39,7 +39,7 @@ export function AppearanceScreen(): ReactElement {
   };
 
   return (
-    <Screen header={<SettingsHeader title={t('settings.appearance.title')} />}>
+    <Screen header={<BackHeader title={t('settings.appearance.title')} />}>
       <SectionCard title={t('settings.appearance.theme')} variant="rows">
         <View role="radiogroup" aria-label={t('settings.appearance.theme')}>
           {THEME_PREFERENCES.map(theme => (

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { BackHeader } from '../../../components/BackHeader';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { radius, spacing } from '../../../theme/spacing';
 import { useAppTheme } from '../../../theme/useAppTheme';
-import { SettingsHeader } from '../components/SettingsHeader';
 import type { LicenseCatalog } from '../services/LicenseCatalog';
 import generatedCatalog from '../services/licenses.generated.json';
 
@@ -25,7 +25,7 @@ export function LicensesScreen(): ReactElement {
   return (
     <Screen
       scrollable={false}
-      header={<SettingsHeader title={t('settings.licenses.title')} />}
+      header={<BackHeader title={t('settings.licenses.title')} />}
     >
       <FlatList
         data={entries}

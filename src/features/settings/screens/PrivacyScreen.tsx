@@ -4,12 +4,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AppIcon } from '../../../components/AppIcon';
+import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
 import { SectionCard } from '../../../components/SectionCard';
 import { spacing } from '../../../theme/spacing';
 import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { useAppTheme } from '../../../theme/useAppTheme';
-import { SettingsHeader } from '../components/SettingsHeader';
 
 const TOPICS = [
   { id: 'device', icon: 'cellphone-lock' },
@@ -28,7 +28,7 @@ export function PrivacyScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<SettingsHeader title={t('settings.privacy.title')} />}>
+    <Screen header={<BackHeader title={t('settings.privacy.title')} />}>
       <Text
         variant="headlineSmall"
         maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
 import { AccountSection } from '../components/AccountSection';
 import { AlarmsSection } from '../components/AlarmsSection';
 import { AppSection } from '../components/AppSection';
-import { SettingsHeader } from '../components/SettingsHeader';
 import { SubscriptionSection } from '../components/SubscriptionSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Screen header={<SettingsHeader title={t('common.settings')} />}>
+    <Screen header={<BackHeader title={t('common.settings')} />}>
       <AccountSection />
       <SubscriptionSection />
       <AlarmsSection />

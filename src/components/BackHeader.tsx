@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScreenHeader } from './ScreenHeader';
 
-interface SettingsHeaderProps {
+interface BackHeaderProps {
   title: string;
 }
 
-export function SettingsHeader({ title }: SettingsHeaderProps): ReactElement {
+/** The header of a pushed screen, with a button that returns to the previous one. */
+export function BackHeader({ title }: BackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
