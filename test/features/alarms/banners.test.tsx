@@ -1,3 +1,4 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { screen } from '@testing-library/react-native';
 
 import { EMPTY_NOTICES } from '../../../src/models/Notices';
@@ -176,4 +177,23 @@ describe('unreadable data', () => {
 
     expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
   });
+});
+
+describe("the header's readiness button", () => {
+  it.each([
+    ['shield-check-outline', false],
+    ['shield-alert-outline', true],
+  ] as const)(
+    'shows %s if isPowerSaveMode is %s',
+    async (expectedIcon, isPowerSaveMode) => {
+      await renderApp({
+        configureDevice: ({ systemAlarm }) =>
+          Object.assign(systemAlarm.status, { isPowerSaveMode }),
+      });
+
+      expect(
+        screen.getByRole('button', { name: 'Will my alarm ring?' }),
+      ).toHaveTextContent(String.fromCodePoint(glyphMap[expectedIcon]));
+    },
+  );
 });

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { atom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { readinessProblemsAtom } from '../../../atoms/readinessAtoms';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { RoundIconButton } from '../../../components/RoundIconButton';
 import { Screen } from '../../../components/Screen';
@@ -12,9 +14,12 @@ import { useMotionSensorCheck } from '../../../hooks/useMotionSensorCheck';
 import { AlarmList } from '../components/AlarmList';
 import { useAlarmRowActions } from '../hooks/useAlarmRowActions';
 
+const hasProblemsAtom = atom(get => get(readinessProblemsAtom).length > 0);
+
 export function AlarmListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasProblems = useAtomValue(hasProblemsAtom);
   const { dialogProps, requestConfirmation } = useConfirmation();
   const actions = useAlarmRowActions(requestConfirmation);
   useMotionSensorCheck();
@@ -22,7 +27,7 @@ export function AlarmListScreen(): ReactElement {
   const headerButtons = (
     <>
       <RoundIconButton
-        icon="shield-check-outline"
+        icon={hasProblems ? 'shield-alert-outline' : 'shield-check-outline'}
         label={t('readiness.title')}
         onPress={() => navigation.navigate('Readiness')}
       />
