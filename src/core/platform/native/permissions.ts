@@ -16,6 +16,7 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../Permissions';
+import { rejectOnTimeout } from './rejectOnTimeout';
 
 /** Before this Android version, notifications are enabled only in Settings. */
 const NOTIFICATION_PROMPT_API_LEVEL = 33;
@@ -81,7 +82,10 @@ export function createPermissions(): Permissions {
 
   return {
     async getStatus(name) {
-      const status = await checkNativeStatus(name);
+      const status = await rejectOnTimeout(
+        'checkNativeStatus',
+        checkNativeStatus(name),
+      );
       const canPrompt = hasSystemPrompt(name) && !blockedNames.has(name);
       return recordStatus(
         name,

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
 import type { SoundPlayer } from '../SoundPlayer';
+import { rejectOnTimeout } from './rejectOnTimeout';
 
 const INFINITE_LOOP_COUNT = -1;
 
@@ -51,28 +52,34 @@ export function createSoundPlayer(): SoundPlayer {
     playback = null;
   }
 
+  async function playSound(fileName: string): Promise<void> {
+    stop();
+    const requestId = latestRequestId;
+    setAudioCategory();
+    const sound = await loadSound(fileName);
+    if (requestId !== latestRequestId) {
+      sound.release();
+      return;
+    }
+    playback = { fileName, sound };
+    sound.setNumberOfLoops(INFINITE_LOOP_COUNT).play();
+  }
+
   return {
     stop,
 
-    async play(fileName) {
-      stop();
-      const requestId = latestRequestId;
-      setAudioCategory();
-      const sound = await loadSound(fileName);
-      if (requestId !== latestRequestId) {
-        sound.release();
-        return;
-      }
-      playback = { fileName, sound };
-      sound.setNumberOfLoops(INFINITE_LOOP_COUNT).play();
-    },
+    // On Android the library never calls back if MediaPlayer.prepareAsync throws.
+    play: fileName => rejectOnTimeout('playSound', playSound(fileName)),
 
     async getPlayingFileName() {
       if (playback === null) {
         return null;
       }
       const { fileName, sound } = playback;
-      const isPlaying = await readIsPlaying(sound);
+      const isPlaying = await rejectOnTimeout(
+        'readIsPlaying',
+        readIsPlaying(sound),
+      );
       return isPlaying && sound.isLoaded() ? fileName : null;
     },
   };

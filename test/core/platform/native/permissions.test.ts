@@ -3,6 +3,7 @@ import * as nativePermissions from 'react-native-permissions';
 
 import { createPermissions } from '../../../../src/core/platform/native/permissions';
 import { type PlatformName, PLATFORMS } from './resetNativeRuntime';
+import { runUntilTimeout } from './runUntilTimeout';
 
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
@@ -41,6 +42,15 @@ describe.each(PLATFORMS)('permissions on %s', platform => {
       expect(await permissions.getStatus('notifications')).toBe(expectedStatus);
     },
   );
+
+  it('rejects when a check never settles', async () => {
+    const permissions = setUpPermissions(platform);
+    library.check.mockReturnValue(new Promise(() => {}));
+
+    const result = runUntilTimeout(() => permissions.getStatus('camera'));
+
+    await expect(result).rejects.toThrow('timed out');
+  });
 
   it('requests notifications with sound and critical alerts', async () => {
     const status = await setUpPermissions(platform).request('notifications');

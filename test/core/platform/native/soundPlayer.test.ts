@@ -5,6 +5,7 @@ import {
   PLATFORMS,
   resetNativeRuntime,
 } from './resetNativeRuntime';
+import { runUntilTimeout } from './runUntilTimeout';
 
 type NativeCallback = (...values: unknown[]) => void;
 
@@ -153,6 +154,15 @@ describe.each(PLATFORMS)('the sound player on %s', platform => {
     const { player } = setUpSoundPlayer(platform);
 
     await expect(player.play('missing.wav')).rejects.toThrow('missing.wav');
+  });
+
+  it('rejects when the library never reports the end of loading', async () => {
+    const { player, nativeModule } = setUpSoundPlayer(platform);
+    nativeModule.prepare.mockImplementation(() => {});
+
+    const result = runUntilTimeout(() => player.play('sunrise.wav'));
+
+    await expect(result).rejects.toThrow('timed out');
   });
 
   it('reports no file before playing', async () => {

@@ -6,6 +6,7 @@ import type {
   AlarmSchedule,
   ExactOccurrence,
 } from '../../../../src/core/platform/SystemAlarm';
+import { runUntilTimeout } from './runUntilTimeout';
 
 const OCCURRENCE: ExactOccurrence = {
   occurrenceId: 'alarm-1@2027-01-15T06:30',
@@ -54,16 +55,35 @@ it.each([
   ['getStatus', []],
   ['requestAuthorization', []],
   ['openSettings', ['battery']],
-] as const)('forwards %s to the native module', (method, parameters) => {
+] as const)('forwards %s to the native module', async (method, parameters) => {
   const nativeModule = createNativeModule();
-  const nativePromise = Promise.resolve();
-  nativeModule[method].mockReturnValue(nativePromise);
+  const nativeResult = Symbol('nativeResult');
+  nativeModule[method].mockResolvedValue(nativeResult);
   const systemAlarm = createSystemAlarm(nativeModule);
 
   const result = Reflect.apply(systemAlarm[method], systemAlarm, parameters);
 
   expect(nativeModule[method]).toHaveBeenCalledWith(...parameters);
-  expect(result).toBe(nativePromise);
+  await expect(result).resolves.toBe(nativeResult);
+});
+
+it.each([
+  'replaceSchedule',
+  'getFiredOccurrences',
+  'sustainOccurrence',
+  'completeOccurrence',
+  'consumeTappedOccurrenceId',
+  'getStatus',
+] as const)('rejects when %s never settles', async method => {
+  const nativeModule = createNativeModule();
+  nativeModule[method].mockReturnValue(new Promise(() => {}));
+  const systemAlarm = createSystemAlarm(nativeModule);
+
+  const result = runUntilTimeout(() =>
+    Reflect.apply(systemAlarm[method], systemAlarm, []),
+  );
+
+  await expect(result).rejects.toThrow(`${method} timed out`);
 });
 
 it('passes a subscriber to the native change event', () => {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import type { AlarmScheduler } from '../../AlarmScheduler';
 import type { Logger } from '../../Logger';
+import { rejectOnTimeout } from '../rejectOnTimeout';
 import { dismissDeliveredAlarms } from './deliveredAlarms';
 import { readTriggers } from './notificationContent';
 import { observeNotificationEvents } from './notificationEvents';
@@ -32,19 +33,25 @@ export function createAlarmScheduler(logger: Logger): AlarmScheduler {
     }
   }
 
+  async function getPendingIds(): Promise<string[]> {
+    if (Platform.OS === 'android') {
+      await restoreAndroidTriggers();
+    }
+    return notifee.getTriggerNotificationIds();
+  }
+
   return {
     maxPendingCount:
       Platform.OS === 'ios' ? IOS_MAX_PENDING_COUNT : ANDROID_MAX_PENDING_COUNT,
-    schedule: alarm => scheduleTriggers(alarm.triggers),
-    scheduleTest: testAlarm => scheduleTriggers(testAlarm.triggers),
-    cancel: ids => notifee.cancelTriggerNotifications(ids),
-    async getPendingIds() {
-      if (Platform.OS === 'android') {
-        await restoreAndroidTriggers();
-      }
-      return notifee.getTriggerNotificationIds();
-    },
-    dismissDeliveredAlarms,
+    schedule: alarm =>
+      rejectOnTimeout('schedule', scheduleTriggers(alarm.triggers)),
+    scheduleTest: testAlarm =>
+      rejectOnTimeout('scheduleTest', scheduleTriggers(testAlarm.triggers)),
+    cancel: ids =>
+      rejectOnTimeout('cancel', notifee.cancelTriggerNotifications(ids)),
+    getPendingIds: () => rejectOnTimeout('getPendingIds', getPendingIds()),
+    dismissDeliveredAlarms: () =>
+      rejectOnTimeout('dismissDeliveredAlarms', dismissDeliveredAlarms()),
     subscribe: observeNotificationEvents(logger),
   };
 }

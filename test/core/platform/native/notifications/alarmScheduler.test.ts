@@ -1,4 +1,5 @@
 import { PLATFORMS } from '../resetNativeRuntime';
+import { runUntilTimeout } from '../runUntilTimeout';
 import {
   ALARM_MS,
   buildTrigger,
@@ -48,6 +49,17 @@ describe.each(PLATFORMS)('the alarm scheduler on %s', platform => {
       timestamp: ALARM_MS,
       repeatFrequency: notifee.RepeatFrequency.NONE,
     });
+  });
+
+  it('rejects when a scheduling call never settles', async () => {
+    const { scheduleTriggers, nativeModule } = setUpScheduler(platform);
+    nativeModule.createTriggerNotification.mockReturnValue(
+      new Promise(() => {}),
+    );
+
+    const result = runUntilTimeout(() => scheduleTriggers(buildTrigger()));
+
+    await expect(result).rejects.toThrow('timed out');
   });
 
   it('cancels only the given triggers', async () => {
