@@ -62,11 +62,15 @@ export const refreshDeviceStatusAtom = atom(
       return null;
     }
 
-    const [notifications, camera, systemAlarmStatus] = await Promise.all([
-      permissions.getStatus('notifications').catch(logFailure),
-      permissions.getStatus('camera').catch(logFailure),
-      systemAlarm.getStatus().catch(logFailure),
-    ]);
+    const [notifications, camera, systemAlarmStatus, regionSettings] =
+      await Promise.all([
+        permissions.getStatus('notifications').catch(logFailure),
+        permissions.getStatus('camera').catch(logFailure),
+        systemAlarm.getStatus().catch(logFailure),
+        Promise.resolve()
+          .then(() => region.getSettings())
+          .catch(logFailure),
+      ]);
     const previous = get(deviceStatusAtom);
     const status: DeviceStatus = {
       permissions: {
@@ -74,7 +78,7 @@ export const refreshDeviceStatusAtom = atom(
         camera: camera ?? previous.permissions.camera,
       },
       systemAlarm: systemAlarmStatus ?? previous.systemAlarm,
-      region: region.getSettings(),
+      region: regionSettings ?? previous.region,
     };
     if (!isEqual(previous, status)) {
       set(deviceStatusAtom, status);

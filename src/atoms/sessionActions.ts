@@ -71,12 +71,17 @@ export const completeSessionAtom = atom(
     set(completedSessionAtom, completedSession);
     set(storedStateAtom, state => closeSessions(state, [completedSession]));
 
-    await Promise.all([set(syncSoundAtom), set(flushStateAtom)]);
-    try {
-      await systemAlarm.completeOccurrence(sessionId);
-    } catch (error) {
-      logger.logError(`Failed to complete occurrence ${sessionId}`, error);
-    }
+    await Promise.all([
+      set(syncSoundAtom),
+      set(flushStateAtom),
+      systemAlarm
+        .completeOccurrence(sessionId)
+        .catch(error =>
+          logger.logError(`Failed to complete occurrence ${sessionId}`, error),
+        ),
+    ]);
+    // The native modules keep an occurrence closed until the next schedule,
+    // which equals the accepted one if the clock has moved back.
     set(acceptedScheduleAtom, null);
     await set(reconcileAlarmsAtom);
   },

@@ -205,6 +205,18 @@ describe('a test alarm', () => {
     ]);
   });
 
+  it('rings once when the zone changes before the app reopens', async () => {
+    const engine = await startWithTest();
+    engine.killApp();
+    await engine.setClock('2027-01-14T22:43:25');
+    setTimeZone('Europe/London');
+    await engine.launchApp();
+
+    await engine.completeTask();
+
+    expect(engine.isSounding).toBe(false);
+  });
+
   it('leaves no history', async () => {
     const engine = await startWithTest();
     await engine.setClock('2027-01-14T22:43:25');

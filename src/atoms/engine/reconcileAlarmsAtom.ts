@@ -3,11 +3,11 @@ import { atom } from 'jotai';
 import { refreshDeviceStatusAtom } from '../deviceStatusAtoms';
 import { servicesAtom } from '../servicesAtom';
 import { activeSessionAtom } from '../stateAtoms';
+import { deleteUnusedPhotosAtom } from './deleteUnusedPhotosAtom';
 import { resolveSessionsAtom } from './resolveSessionsAtom';
 import { flushStateAtom } from './storageAtoms';
 import { syncScheduleAtom } from './syncScheduleAtom';
 import { syncSoundAtom } from './syncSoundAtom';
-import { deleteUnusedPhotosAtom } from './deleteUnusedPhotosAtom';
 
 const dismissDeliveredAlarmsAtom = atom(null, async (get): Promise<void> => {
   const { alarmScheduler, logger } = get(servicesAtom);

@@ -3,6 +3,7 @@ import { atom } from 'jotai';
 
 import type { CancelTimer } from '../../core/platform/Clock';
 import type { Unsubscribe } from '../../core/platform/Unsubscribe';
+import { WAKE_WINDOW_MS } from '../../core/session/wakeWindow';
 import type { StoredState } from '../../models/StoredState';
 import { isInForegroundAtom } from '../deviceStatusAtoms';
 import { requestedTabAtom } from '../navigationAtoms';
@@ -52,8 +53,18 @@ const handleSystemAlarmTapAtom = atom(null, async (get, set): Promise<void> => {
   }
 });
 
+/** A Success screen that was left open would hide the alarm list and its warnings. */
+const dismissStaleSuccessAtom = atom(null, (get, set): void => {
+  const completedAt = get(completedSessionAtom)?.completedAt;
+  const nowMs = get(servicesAtom).clock.getNow().getTime();
+  if (completedAt && nowMs - Date.parse(completedAt) > WAKE_WINDOW_MS) {
+    set(completedSessionAtom, null);
+  }
+});
+
 /** Runs at launch, at foreground and when the user retries a failed load. */
 export const openAppAtom = atom(null, async (_get, set): Promise<void> => {
+  set(dismissStaleSuccessAtom);
   await set(loadStateAtom);
   await Promise.all([
     set(reconcileAlarmsAtom, { isAppOpening: true }),

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { atom } from 'jotai';
 
-import { mergeSessions } from '../../core/session/sessionLists';
 import { restoreState } from '../../core/session/restoreState';
+import { mergeSessions } from '../../core/session/sessionLists';
 import { loadState } from '../../core/storage/loadState';
 import { saveState } from '../../core/storage/saveState';
 import type { Session } from '../../models/Session';

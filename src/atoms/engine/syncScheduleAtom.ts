@@ -118,10 +118,13 @@ export const syncScheduleAtom = atom(
         logger.logError('Failed to schedule notifications', error),
       );
       set(hasSchedulingFailureAtom, !isScheduleAccepted || errors.length > 0);
+      // The OS keeps triggers pending without the permission, but shows none of them.
+      const canNotify =
+        get(deviceStatusAtom).permissions.notifications === 'granted';
       set(storedStateAtom, state => {
         const alarms = recordBookings(
           state.alarms,
-          bookedTriggers,
+          canNotify ? bookedTriggers : [],
           isSystemAlarmBooked ? plan.systemRules : [],
         );
         return isEqual(alarms, state.alarms) ? state : { ...state, alarms };

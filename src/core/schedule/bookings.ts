@@ -2,8 +2,8 @@ import isEqual from 'fast-deep-equal';
 
 import type { Alarm } from '../../models/Alarm';
 import type { NotificationTrigger } from '../platform/AlarmScheduler';
-import type { PlannedRule } from './planSystemRules';
 import { getAlarmId } from './occurrenceId';
+import type { PlannedRule } from './planSystemRules';
 
 /** Stores on each alarm what the OS accepted for it. Unchanged alarms keep their identity. */
 export function recordBookings(

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Alarm } from '../../models/Alarm';
 import type { TestAlarm } from '../../models/TestAlarm';
-import { getLocalDate, getLocalTime, parseTime } from '../time/wallClock';
+import { getLocalDate, parseTime } from '../time/wallClock';
 
 /** The local date that an occurrence belongs to, even if a DST gap moved it past midnight. */
 export function getOccurrenceDate(
@@ -21,9 +21,9 @@ export function getOccurrenceId(
   return `${alarm.id}@${getOccurrenceDate(alarm, instant)}T${alarm.time}`;
 }
 
+/** A test rings at an instant, so its ID must not change with the time zone. */
 export function getTestOccurrenceId({ id, firesAt }: TestAlarm): string {
-  const instant = new Date(firesAt);
-  return getOccurrenceId({ id, time: getLocalTime(instant) }, instant);
+  return `${id}@${firesAt}`;
 }
 
 export function getAlarmId(occurrenceId: string): string {

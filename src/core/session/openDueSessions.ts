@@ -7,7 +7,11 @@ import type { FiredOccurrence } from '../platform/SystemAlarm';
 import { armAlarm, getArmedOccurrences } from '../schedule/arming';
 import { getAlarmId, getOccurrenceId } from '../schedule/occurrenceId';
 import { isOnceOnly } from '../schedule/occurrences';
-import { isSkipped, shouldRing } from '../schedule/upcoming';
+import {
+  getFirstLostOccurrence,
+  isSkipped,
+  shouldRing,
+} from '../schedule/upcoming';
 import { createAlarmSession, createTestSession } from './createSession';
 import { compareSessions } from './sessionLists';
 
@@ -34,30 +38,33 @@ function advanceAlarm(
   now: Date,
 ): { alarm: Alarm; sessions: OpenSession[] } {
   const elapsedInstants = getElapsedOccurrences(alarm, now);
-  const sessions = elapsedInstants
-    .filter(instant => shouldRing(alarm, state.entitlement, instant))
-    .map(instant =>
-      createAlarmSession(
-        getOccurrenceId(alarm, instant),
-        instant,
-        alarm,
-        state,
-      ),
-    );
+  const ringingInstants = elapsedInstants.filter(instant =>
+    shouldRing(alarm, state.entitlement, instant),
+  );
+  const sessions = ringingInstants.map(instant =>
+    createAlarmSession(getOccurrenceId(alarm, instant), instant, alarm, state),
+  );
 
+  // An armedAfter past the end of Pro would cancel the pending "alarm is off" notice.
+  const handledInstants = getFirstLostOccurrence(alarm, state.entitlement, now)
+    ? ringingInstants
+    : elapsedInstants;
+  const lastInstant = handledInstants.at(-1);
   // Arming a once-only alarm past its session would give it a second occurrence.
-  if (
-    elapsedInstants.length === 0 ||
-    (isOnceOnly(alarm) && sessions.length > 0)
-  ) {
+  if (!lastInstant || (isOnceOnly(alarm) && sessions.length > 0)) {
     return { alarm, sessions };
   }
-  const isSkipElapsed = elapsedInstants.some(instant =>
-    isSkipped(alarm, instant),
+
+  const isSkipElapsed = elapsedInstants.some(
+    instant => instant <= lastInstant && isSkipped(alarm, instant),
   );
   const excludedDate = isSkipElapsed ? null : alarm.excludedDate;
   return {
-    alarm: armAlarm({ ...alarm, excludedDate }, now, state.closedOccurrences),
+    alarm: armAlarm(
+      { ...alarm, excludedDate },
+      isOnceOnly(alarm) ? now : lastInstant,
+      state.closedOccurrences,
+    ),
     sessions,
   };
 }

@@ -52,6 +52,19 @@ function pruneClosedOccurrences(
   return { ...state, closedOccurrences };
 }
 
+/** If the system alarm is unreadable, the latest session counts as sounding, so that silence still needs a task. */
+function getSystemSoundingIds(
+  { openSessions }: StoredState,
+  firedOccurrences: FiredOccurrence[] | null,
+): string[] {
+  if (firedOccurrences === null) {
+    return openSessions.slice(-1).map(({ id }) => id);
+  }
+  return firedOccurrences
+    .filter(({ isSounding }) => isSounding)
+    .map(({ occurrenceId }) => occurrenceId);
+}
+
 function abandonSilentSessions(
   state: StoredState,
   now: Date,
@@ -89,15 +102,11 @@ export function resolveSessions(
 ): StoredState {
   let resolved = recoverFromClockRollback(state, now);
   resolved = openDueSessions(resolved, now, firedOccurrences ?? []);
-  if (firedOccurrences !== null) {
-    const soundingIds = new Set([
-      ...firedOccurrences
-        .filter(({ isSounding }) => isSounding)
-        .map(({ occurrenceId }) => occurrenceId),
-      ...(isAppRinging ? state.openSessions.map(({ id }) => id) : []),
-    ]);
-    resolved = abandonSilentSessions(resolved, now, soundingIds);
-  }
+  const soundingIds = new Set([
+    ...getSystemSoundingIds(resolved, firedOccurrences),
+    ...(isAppRinging ? state.openSessions.map(({ id }) => id) : []),
+  ]);
+  resolved = abandonSilentSessions(resolved, now, soundingIds);
   resolved = disableFinishedAlarms(resolved);
   resolved = pruneClosedOccurrences(resolved, now, firedOccurrences ?? []);
   // Last, because an occurrence that fired before Pro ended still rings.

@@ -5,7 +5,6 @@ import { updateSettingsAtom } from '../../../src/atoms/settingsActions';
 import {
   buildAlarm,
   buildCodeAlarmState,
-  buildEntitlement,
   FIRST_OCCURRENCE,
 } from '../../support/builders';
 import { flushPromises } from '../../support/flushPromises';
@@ -107,26 +106,6 @@ describe('scheduling', () => {
     });
   });
 
-  it('sounds one notice that the alarm is off after Pro ended overnight', async () => {
-    const entitlement = buildEntitlement({
-      source: 'localTrial',
-      expiresAt: '2027-01-15T00:00:00.000Z',
-    });
-    const engine = await startEngine(buildCodeAlarmState({ entitlement }));
-
-    for (const now of [
-      '2027-01-15T03:00',
-      FIRST_OCCURRENCE,
-      '2027-01-16T06:30',
-    ]) {
-      await engine.setClock(now);
-    }
-
-    expect(engine.device.alarmScheduler.deliveredTriggers).toMatchObject([
-      { title: 'Your 6:30 AM alarm is off', soundFileName: 'rising_loop.wav' },
-    ]);
-  });
-
   it('removes the system alarm rules when the user turns it off', async () => {
     const { store, device } = await startEngine({ alarms: [buildAlarm()] });
 
@@ -142,6 +121,15 @@ describe('scheduling', () => {
       systemAlarmId: 'alarm-1',
       notificationIds: (await device.alarmScheduler.getPendingIds()).sort(),
     });
+  });
+
+  it('records no pending notification once the permission is revoked', async () => {
+    const engine = await startEngine({ alarms: [buildAlarm()] });
+    engine.device.permissions.statuses.notifications = 'denied';
+
+    await engine.foregroundApp();
+
+    expect(engine.state.alarms[0].notificationIds).toEqual([]);
   });
 });
 

@@ -47,6 +47,18 @@ describe('in-app playback', () => {
     expect(device.alarmPlayer.playingFileName).toBe('rising_loop.wav');
   });
 
+  it('rings when the region settings cannot be read', async () => {
+    const { device } = await startEngine({
+      ...ringingSetup,
+      configureDevice: ({ region }) =>
+        region.getSettings.mockImplementation(() => {
+          throw failure;
+        }),
+    });
+
+    expect(device.alarmPlayer.playingFileName).toBe('rising_loop.wav');
+  });
+
   it('resumes within 10 s of an interruption', async () => {
     const engine = await startEngine(ringingSetup);
     engine.device.alarmPlayer.stop();

@@ -132,11 +132,18 @@ describe('abandoning', () => {
     ).toHaveLength(1);
   });
 
-  it('abandons nothing while the system alarm cannot be read', () => {
+  it('keeps an old session open while the system alarm cannot be read', () => {
     expect(
       resolveAt(dailyState, '2027-01-15T11:00', { firedOccurrences: null })
         .openSessions,
     ).toHaveLength(1);
+  });
+
+  it('queues only the latest missed morning while the system alarm cannot be read', () => {
+    expect(
+      resolveAt(dailyState, '2027-01-22T11:00', { firedOccurrences: null })
+        .openSessions,
+    ).toMatchObject([{ localDate: '2027-01-22' }]);
   });
 
   it('records each missed morning', () => {
