@@ -7,11 +7,17 @@ import { CameraControls } from './camera/CameraControls';
 import type { PreviewProps } from './createPreviewServices';
 import { ClockControls } from './device/ClockControls';
 import { DeviceControls } from './device/DeviceControls';
+import { FaultControls } from './device/FaultControls';
 import { MotionControls } from './motion/MotionControls';
 import { PanelButton } from './panel/PanelButton';
 import { PanelSection } from './panel/PanelSection';
 import { PreviewLayout } from './PreviewLayout';
 import { HistoryControls } from './progress/HistoryControls';
+
+function resetPreview(): void {
+  localStorage.clear();
+  window.parent.location.reload();
+}
 
 export function PreviewApp({ services }: PreviewProps): ReactElement {
   const [isRunning, setIsRunning] = useState(true);
@@ -45,10 +51,12 @@ export function PreviewApp({ services }: PreviewProps): ReactElement {
               disabled={isRunning}
               onClick={launchApp}
             />
+            <PanelButton label="Reset everything" onClick={resetPreview} />
           </PanelSection>
           <DeviceControls />
           <BillingControls services={services} />
           <HistoryControls services={services} onRelaunch={launchApp} />
+          <FaultControls />
         </>
       }
     >

@@ -3,6 +3,7 @@ import { createPortal } from 'react-dom';
 
 import { emulateFontScale } from './fontScale';
 import { PanelDrawer } from './panel/PanelDrawer';
+import { PanelSection } from './panel/PanelSection';
 
 interface PreviewLayoutProps {
   /** The app. */
@@ -30,6 +31,18 @@ export function PreviewLayout({
     <aside className="panel" aria-label="Preview controls">
       <h1>Preview controls</h1>
       <p>These stand in for the phone’s hardware and system.</p>
+      <PanelSection title="Quick start">
+        <ol>
+          <li>Finish the tutorial, then add an alarm.</li>
+          <li>
+            Press <b>Ring next alarm</b> below. It plays sound.
+          </li>
+          <li>
+            Start the task, then press <b>Jump</b> until it stops.
+          </li>
+        </ol>
+        <p>Purchases are free here. Sign-in codes appear in the terminal.</p>
+      </PanelSection>
       {panel}
     </aside>
   );

@@ -7,8 +7,6 @@ import { region } from '../../src/core/platform/native/region';
 import { FakeAccelerometer } from '../../test/fakes/FakeAccelerometer';
 import { FakeAlarmScheduler } from '../../test/fakes/FakeAlarmScheduler';
 import { FakeAppLifecycle } from '../../test/fakes/FakeAppLifecycle';
-import { FakePermissions } from '../../test/fakes/FakePermissions';
-import { FakeSystemAlarm } from '../../test/fakes/FakeSystemAlarm';
 import type { FakeBillingService } from '../billing/FakeBillingService';
 import { createPreviewAccountServices } from './account/createPreviewAccountServices';
 import { createAudioPlayer } from './alarm/audioPlayer';
@@ -18,6 +16,8 @@ import { createPreviewCameraServices } from './camera/createPreviewCameraService
 import { connectDeviceSettings } from './device/deviceSettings';
 import { localStorageStore } from './device/localStorageStore';
 import { PreviewClock } from './device/PreviewClock';
+import { PreviewPermissions } from './device/PreviewPermissions';
+import { PreviewSystemAlarm } from './device/PreviewSystemAlarm';
 import { createPreviewSharingServices } from './sharing/createPreviewSharingServices';
 
 /** The stand-ins, with the types through which the panel controls them. */
@@ -27,8 +27,8 @@ export interface PreviewServices extends DeviceServices {
   appLifecycle: FakeAppLifecycle;
   billing: FakeBillingService;
   clock: PreviewClock;
-  permissions: FakePermissions;
-  systemAlarm: FakeSystemAlarm;
+  permissions: PreviewPermissions;
+  systemAlarm: PreviewSystemAlarm;
 }
 
 export interface PreviewProps {
@@ -37,7 +37,7 @@ export interface PreviewProps {
 
 export function createPreviewServices(): PreviewServices {
   const clock = new PreviewClock();
-  const permissions = new FakePermissions();
+  const permissions = new PreviewPermissions();
   const services: PreviewServices = {
     clock,
     permissions,
@@ -47,7 +47,7 @@ export function createPreviewServices(): PreviewServices {
     linking: Linking,
     logger,
     alarmScheduler: new FakeAlarmScheduler(clock, permissions),
-    systemAlarm: new FakeSystemAlarm(clock),
+    systemAlarm: new PreviewSystemAlarm(clock),
     alarmPlayer: createAudioPlayer(),
     previewPlayer: createAudioPlayer(),
     accelerometer: new FakeAccelerometer(),

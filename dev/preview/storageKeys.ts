@@ -3,6 +3,7 @@ export const PREVIEW_KEYS = {
   appDataPrefix: 'app:',
   clockOffsetMs: 'preview:clockOffsetMs',
   deviceSettings: 'preview:deviceSettings',
+  faults: 'preview:faults',
   /** The Entitlement that the fake store reports, as JSON. */
   storeEntitlement: 'preview:storeEntitlement',
   /** Followed by the file name. The value is a base64 JPEG. */

@@ -7,6 +7,7 @@ import type { TimeWheelProps } from '../../../src/core/platform/TimeWheel';
 import { parseTime } from '../../../src/core/time/wallClock';
 import { radius } from '../../../src/theme/spacing';
 import { useAppTheme } from '../../../src/theme/useAppTheme';
+import { injectFault } from '../device/faults';
 import { ITEM_HEIGHT, WheelColumn } from './WheelColumn';
 
 function padNumber(value: number): string {
@@ -28,6 +29,7 @@ export function PreviewTimeWheel({
   onConfirm,
   onCancel,
 }: TimeWheelProps): ReactElement {
+  injectFault('rendering');
   const { colors } = useAppTheme();
   const [editedTime, setEditedTime] = useState<string | null>(null);
   const selectedTime = editedTime ?? time;

@@ -51,7 +51,7 @@ export function BillingControls({ services }: PreviewProps): ReactElement {
   return (
     <PanelSection
       title="App store"
-      description="Only time ends the Lifetime trial, so during it End Pro moves the clock."
+      description="During the Lifetime trial, End Pro moves the clock to the trial’s end."
     >
       <PanelSelect
         label="A purchase"

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../../../src/core/platform/KeyValueStore';
 import { PREVIEW_KEYS } from '../storageKeys';
+import { injectFault } from './faults';
 
 const PREFIX = PREVIEW_KEYS.appDataPrefix;
 
@@ -10,11 +11,13 @@ export const localStorageStore: KeyValueStore = {
       .map(key => key.slice(PREFIX.length));
   },
   async getMany(keys) {
+    injectFault('storageRead');
     return Object.fromEntries(
       keys.map(key => [key, localStorage.getItem(PREFIX + key)]),
     );
   },
   async setMany(entries) {
+    injectFault('storageWrite');
     Object.entries(entries).forEach(([key, value]) =>
       localStorage.setItem(PREFIX + key, value),
     );

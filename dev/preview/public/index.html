@@ -12,6 +12,14 @@
   <body>
     <div id="root"></div>
 
+    <div id="settings-hint" role="status" popover>
+      <p>
+        On a phone this opens the system settings. Here, use
+        <b>Permissions and phone</b> in the preview controls.
+      </p>
+      <button class="panel-button" popovertarget="settings-hint">OK</button>
+    </div>
+
     <template id="desktop-layout">
       <div class="desktop-layout">
         <div class="phone-frame">
@@ -24,7 +32,9 @@
     <script type="module">
       // A wide window loads this page again in a phone-sized iframe, so that the
       // app's window dimensions and modals are those of the phone.
-      if (matchMedia('(min-width: 800px)').matches) {
+      const wideWindowQuery = matchMedia('(min-width: 800px)');
+      wideWindowQuery.addEventListener('change', () => location.reload());
+      if (wideWindowQuery.matches) {
         const layout = document.getElementById('desktop-layout').content;
         layout.querySelector('iframe').src = `/index.html${location.search}`;
         document.getElementById('root').append(layout);

@@ -21,8 +21,30 @@ body {
 }
 
 #root:empty::after {
-  content: 'Bundling Jump Wake…';
+  content: 'Bundling Jump Wake. The first time takes a while.';
   margin: auto;
+  padding: 48px;
+  /* Metro serves the fonts, and is slow to do so while it bundles. */
+  font-family: sans-serif;
+  text-align: center;
+}
+
+b {
+  font-family: Outfit-SemiBold, sans-serif;
+  font-weight: normal;
+}
+
+#settings-hint {
+  max-width: 240px;
+  padding: 4px 20px 20px;
+  border: 0;
+  border-radius: 16px;
+  color: inherit;
+  font-size: 16px;
+}
+
+#settings-hint::backdrop {
+  background: rgb(7 6 26 / 60%);
 }
 
 /* A page cannot set env(safe-area-inset-*), so these rules pad the element from which
@@ -81,4 +103,5 @@ body > [style*='safe-area-inset'] {
   height: calc(var(--phone-height) + 20px);
   overflow: hidden;
   border-radius: 24px;
+  background: #f6f4fd;
 }

@@ -64,6 +64,11 @@
     sans-serif;
 }
 
+.panel-section ol {
+  margin: 0;
+  padding-inline-start: 18px;
+}
+
 .panel-section p {
   width: 100%;
   margin: 0;
@@ -113,8 +118,20 @@
 
 .panel-field select,
 .panel-field [type='file'] {
-  max-width: 62%;
+  width: 50%;
   font-family: inherit;
+}
+
+/* The border insets the browser's arrow, which ignores padding. */
+.panel-field select {
+  padding-inline-end: 0;
+  border-inline-end: 10px solid transparent;
+  text-overflow: ellipsis;
+}
+
+/* At full width the button hides the browser's "No file chosen" text. */
+.panel-field ::file-selector-button {
+  width: 100%;
 }
 
 .panel-field [type='checkbox'] {

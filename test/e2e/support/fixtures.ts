@@ -9,6 +9,8 @@ export interface PreviewOptions {
 const IGNORED_ERRORS = [
   // The browser logs each failed request, which tests of error states cause on purpose.
   /^Failed to load resource/,
+  // The app logs the failures that a test enables in the panel.
+  /Injected fault: /,
   // react-native-modal logs these two in a browser.
   /^BackHandler is not supported on web/,
   /^Accessing element\.ref was removed/,
