@@ -37,7 +37,7 @@ export function MessageSnackbar({
       contentStyle={styles.content}
       style={styles.snackbar}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, action && styles.rowWithAction]}>
         {/* Paper's `action` prop cannot wrap a long label below the text. */}
         <View style={styles.message}>
           <Text
@@ -73,7 +73,8 @@ export function MessageSnackbar({
 const styles = StyleSheet.create({
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.md },
   content: { marginHorizontal: spacing.xs, marginVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithAction: { alignItems: 'flex-end' },
   message: {
     flex: 1,
     flexDirection: 'row',

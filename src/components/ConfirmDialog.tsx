@@ -23,7 +23,7 @@ interface ConfirmDialogProps {
   onHidden?: () => void;
   destructive?: boolean;
   loading?: boolean;
-  /** Shown between the body and the buttons. */
+  /** Stays between the scrolling body and the buttons. */
   children?: ReactNode;
 }
 
@@ -68,37 +68,39 @@ export function ConfirmDialog({
             {body}
           </Text>
         ) : null}
-        {children}
-        <View style={styles.actions}>
-          {cancelLabel ? (
-            <PillButton
-              label={cancelLabel}
-              variant="tonal"
-              onPress={onCancel}
-              style={styles.action}
-            />
-          ) : null}
+      </ScrollView>
+      {children ? <View style={styles.fixedContent}>{children}</View> : null}
+      <View style={styles.actions}>
+        {cancelLabel ? (
           <PillButton
-            label={confirmLabel}
-            variant={destructive ? 'danger' : 'primary'}
-            loading={loading}
-            onPress={onConfirm}
+            label={cancelLabel}
+            variant="tonal"
+            onPress={onCancel}
             style={styles.action}
           />
-        </View>
-      </ScrollView>
+        ) : null}
+        <PillButton
+          label={confirmLabel}
+          variant={destructive ? 'danger' : 'primary'}
+          loading={loading}
+          onPress={onConfirm}
+          style={styles.action}
+        />
+      </View>
     </ModalSurface>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: { width: '100%', maxWidth: 400, borderRadius: radius.sheet },
-  content: { gap: spacing.md, padding: spacing.xl },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  fixedContent: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    marginTop: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.md,
   },
   action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -88,7 +88,14 @@ test('alarm list around the end of Pro', async ({ page, preview }) => {
     }),
   });
   const switchButton = page.getByRole('button', { name: 'Switch to jumps' });
+  const hideMessageButton = page.getByRole('button', { name: 'Hide message' });
   await preview.captureScreen('alarms-pro-ending');
+
+  await preview.press(/^10:00 AM/);
+  await preview.press('Save');
+  await hideMessageButton.waitFor();
+  await preview.captureScreen('alarms-longest-snackbar');
+  await hideMessageButton.waitFor({ state: 'hidden' });
 
   await preview.pressControl('+1 h');
   await switchButton.scrollIntoViewIfNeeded();

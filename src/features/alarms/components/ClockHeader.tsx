@@ -13,6 +13,7 @@ import { TimeText } from '../../../components/TimeText';
 import { formatTimeParts } from '../../../core/time/formatting';
 import { getLocalTime } from '../../../core/time/wallClock';
 import { spacing } from '../../../theme/spacing';
+import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { useAppTheme } from '../../../theme/useAppTheme';
 
 interface ClockHeaderProps {
@@ -35,6 +36,7 @@ export function ClockHeader({ hasAlarms }: ClockHeaderProps): ReactElement {
       />
       <Text
         variant="bodyLarge"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={[styles.centered, { color: colors.onSurfaceVariant }]}
       >
         {format(now, t('time.longDateFormat'))}
