@@ -1,3 +1,4 @@
+import { buildCodeAlarmState } from '../support/builders';
 import {
   openSetup,
   saveAlarm,
@@ -47,4 +48,24 @@ test('the saved image of a generated QR stops the alarm', async ({
   );
 
   await expect(page.getByText("You're up!")).toBeVisible();
+});
+
+test.describe('at 200% text size on a small phone', () => {
+  test.use({ fontScale: 2, viewport: { width: 320, height: 568 } });
+
+  test('the wrong-code message fits below the scan frame', async ({
+    page,
+    preview,
+  }) => {
+    await preview.open(buildCodeAlarmState());
+    await startNextTask(preview);
+
+    await selectCameraSource(preview, 'Cereal box code');
+
+    const message = page.getByText("That's a different code");
+    await expect(message).toBeInViewport({ ratio: 1 });
+    const frameBox = (await page.getByTestId('scan-frame').boundingBox())!;
+    const messageBox = (await message.boundingBox())!;
+    expect(messageBox.y).toBeGreaterThan(frameBox.y + frameBox.height);
+  });
 });

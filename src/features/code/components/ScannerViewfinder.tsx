@@ -22,12 +22,19 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useServices } from '../../../hooks/useServices';
 import { skyColors } from '../../../theme/sky';
 import { spacing } from '../../../theme/spacing';
-import { MAX_HEADING_FONT_SCALE } from '../../../theme/typography';
 import { useAppTheme } from '../../../theme/useAppTheme';
 import { ScanFrame } from './ScanFrame';
 
-/** The side of the scan frame, as a fraction of the window height. */
-const FRAME_HEIGHT_RATIO = 0.32;
+/**
+ * `frameRatio` is the side of the frame over the window height. `messageHeight`
+ * fits the message at 200% text size, so that it never moves or covers the frame.
+ */
+const METRICS = {
+  regular: { frameRatio: 0.32, messageHeight: 136 },
+  short: { frameRatio: 0.28, messageHeight: 104 },
+};
+/** Keeps the title on one line at a width of 320 points. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface ScannerViewfinderProps {
   title: string;
@@ -51,6 +58,8 @@ export function ScannerViewfinder({
   const { height } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const camera = useCameraState();
+  const { frameRatio, messageHeight } =
+    METRICS[isShortWindow ? 'short' : 'regular'];
 
   if (camera.problem) {
     return (
@@ -74,7 +83,7 @@ export function ScannerViewfinder({
           <Text
             role="heading"
             variant="headlineLarge"
-            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={styles.text}
           >
             {title}
@@ -83,24 +92,24 @@ export function ScannerViewfinder({
             {instruction}
           </Text>
         </View>
-        <View style={styles.frameRow}>
+        <View testID="scan-frame" style={styles.frameRow}>
           <View style={[styles.scrim, styles.fill]} />
-          <ScanFrame size={Math.round(height * FRAME_HEIGHT_RATIO)} />
+          <ScanFrame size={Math.round(height * frameRatio)} />
           <View style={[styles.scrim, styles.fill]} />
         </View>
-        <View style={[styles.scrim, styles.spacer]} />
-      </ScrollView>
-      <View style={[styles.scrim, { paddingBottom: insets.bottom }]}>
-        <View style={styles.controls}>
+        <View style={[styles.scrim, styles.message, { height: messageHeight }]}>
           {errorMessage !== null && (
             <StatusPill
               icon="alert-circle-outline"
               label={errorMessage}
               tone="sky"
               size={isShortWindow ? 'regular' : 'large'}
-              style={styles.error}
             />
           )}
+        </View>
+      </ScrollView>
+      <View style={[styles.scrim, { paddingBottom: insets.bottom }]}>
+        <View style={styles.controls}>
           <TorchButton camera={camera} />
         </View>
       </View>
@@ -113,7 +122,7 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: skyColors.darkOverlay },
   content: { flexGrow: 1 },
   prompt: {
-    flexGrow: 2,
+    flexGrow: 4,
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
@@ -121,13 +130,15 @@ const styles = StyleSheet.create({
   },
   text: { color: skyColors.onDark, textAlign: 'center' },
   frameRow: { flexDirection: 'row' },
-  spacer: { flexGrow: 1, flexBasis: 72 },
+  message: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   controls: {
     height: TORCH_BUTTON_SIZE,
     alignItems: 'center',
     marginHorizontal: spacing.lg,
     marginBottom: spacing.lg,
   },
-  // Out of the layout flow, so that the frame stays still when it appears.
-  error: { position: 'absolute', bottom: TORCH_BUTTON_SIZE + spacing.lg },
 });
