@@ -1,13 +1,8 @@
-import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { refreshDeviceStatusAtom } from '../../atoms/deviceStatusAtoms';
-import { requestPermissionAtom } from '../../atoms/permissionActions';
-import { useReportError } from '../../hooks/useReportError';
-import { useServices } from '../../hooks/useServices';
 import { radius, spacing } from '../../theme/spacing';
 import { MAX_HEADING_FONT_SCALE } from '../../theme/typography';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -18,6 +13,7 @@ import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { StatusPill } from '../StatusPill';
 import type { CameraProblem } from './useCameraState';
+import { useRecoveryAction } from './useRecoveryAction';
 
 const ICON_BY_PROBLEM: Record<CameraProblem, IconName> = {
   requestable: 'camera-outline',
@@ -33,45 +29,6 @@ interface CameraProblemScreenProps {
   exitAction?: ComponentAction;
 }
 
-function useRecoveryAction(
-  problem: CameraProblem,
-  onRetry: () => void,
-): ComponentAction {
-  const { t } = useTranslation();
-  const { permissions } = useServices();
-  const requestPermission = useSetAtom(requestPermissionAtom);
-  const refreshDeviceStatus = useSetAtom(refreshDeviceStatusAtom);
-  const reportError = useReportError();
-
-  function createAction(
-    label: string,
-    recover: () => Promise<unknown>,
-  ): ComponentAction {
-    return {
-      label,
-      onPress: () => {
-        recover().catch(reportError);
-      },
-    };
-  }
-
-  switch (problem) {
-    case 'requestable':
-      return createAction(t('camera.continue'), () =>
-        requestPermission('camera'),
-      );
-    case 'denied':
-      return createAction(t('common.openSettings'), () =>
-        permissions.openSettings('camera'),
-      );
-    case 'unavailable':
-    case 'failed':
-      return createAction(t('common.retry'), () =>
-        refreshDeviceStatus().then(onRetry),
-      );
-  }
-}
-
 export function CameraProblemScreen({
   problem,
   onRetry,
@@ -80,6 +37,9 @@ export function CameraProblemScreen({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const recoveryAction = useRecoveryAction(problem, onRetry);
+  const isRinging = exitAction === undefined;
+  const isHardwareProblem = problem === 'unavailable' || problem === 'failed';
+  const bodyStyle = [styles.text, { color: colors.onSurfaceVariant }];
 
   return (
     <Screen
@@ -108,18 +68,20 @@ export function CameraProblemScreen({
       >
         {t(`camera.problems.${problem}.title`)}
       </Text>
-      <Text
-        variant="bodyLarge"
-        style={[styles.text, { color: colors.onSurfaceVariant }]}
-      >
+      <Text variant="bodyLarge" style={bodyStyle}>
         {t(`camera.problems.${problem}.body`)}
       </Text>
-      {!exitAction && (
+      {isRinging && (
         <StatusPill
           icon="bell-ring-outline"
           label={t('camera.keepsRinging')}
           style={styles.ringingNotice}
         />
+      )}
+      {isRinging && isHardwareProblem && (
+        <Text variant="bodyMedium" style={[bodyStyle, styles.lastResort]}>
+          {t('ringing.lastResort')}
+        </Text>
       )}
     </Screen>
   );
@@ -135,4 +97,5 @@ const styles = StyleSheet.create({
   halo: { padding: spacing.xl, borderRadius: radius.pill },
   text: { textAlign: 'center' },
   ringingNotice: { marginTop: spacing.sm },
+  lastResort: { maxWidth: 272 },
 });

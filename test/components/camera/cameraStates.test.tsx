@@ -159,3 +159,23 @@ it('does not claim that an alarm is ringing during setup', async () => {
   expect(screen.getByText('Camera access is off')).toBeVisible();
   expect(screen.queryByText('Your alarm keeps ringing')).toBeNull();
 });
+
+it.each([
+  ['missing', true, buildCameraSetup({ state: 'missing' })],
+  ['failing', true, buildCameraSetup({ state: 'failing' })],
+  ['denied', false, buildPermissionSetup('denied')],
+])(
+  'names the last resort for a camera that is %s: %s',
+  async (_state, expected, setup) => {
+    await renderCameraTask('Code', setup);
+
+    expect(screen.queryByText(/Switch your phone off/) !== null).toBe(expected);
+  },
+);
+
+it('names no last resort during setup', async () => {
+  await renderNewAlarmSetup('Photo', buildCameraSetup({ state: 'failing' }));
+
+  expect(screen.getByText("The camera isn't working")).toBeVisible();
+  expect(screen.queryByText(/Switch your phone off/)).toBeNull();
+});

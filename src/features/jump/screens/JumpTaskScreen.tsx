@@ -46,7 +46,7 @@ export function JumpTaskScreen(props: TaskProps<'jump'>): ReactElement {
           style={[styles.advice, isShortWindow && styles.compactAdvice]}
         >
           {hasSensorFailed && !isPractice
-            ? t('jump.sensorFailure.lastResort')
+            ? t('ringing.lastResort')
             : t('jump.instruction')}
         </Text>
       }
