@@ -56,7 +56,7 @@ describe('"Will my alarm ring?"', () => {
   it('says when no alarm is set', async () => {
     await renderReadiness({ alarms: [] });
 
-    expect(screen.getByText('No alarm is set')).toBeOnTheScreen();
+    expect(screen.getByText('No alarm will ring')).toBeOnTheScreen();
   });
 
   it('reads the phone again on request', async () => {

@@ -12,7 +12,6 @@ import { snackbarAtom } from '../../../atoms/snackbarAtoms';
 import { entitlementAtom, nowAtom } from '../../../atoms/stateAtoms';
 import { ListRow } from '../../../components/ListRow';
 import { SectionCard } from '../../../components/SectionCard';
-import { isSubscription } from '../../../core/entitlement/access';
 import { describeEntitlement } from '../../../core/entitlement/describeEntitlement';
 import { useReportError } from '../../../hooks/useReportError';
 import { useAppTheme } from '../../../theme/useAppTheme';
@@ -49,15 +48,14 @@ export function SubscriptionSection(): ReactElement {
         showChevron
         onPress={() => navigation.navigate('Paywall')}
       />
-      {isSubscription(entitlement) && (
-        <ListRow
-          icon="credit-card-outline"
-          title={t('paywall.manage')}
-          onPress={() => {
-            openSubscriptionsPage().catch(reportError);
-          }}
-        />
-      )}
+
+      <ListRow
+        icon="credit-card-outline"
+        title={t('paywall.manage')}
+        onPress={() => {
+          openSubscriptionsPage().catch(reportError);
+        }}
+      />
       <ListRow
         icon="restore"
         title={t('settings.subscription.restore')}
