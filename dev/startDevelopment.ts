@@ -1,9 +1,16 @@
 import { concurrently } from 'concurrently';
 import which from 'which';
 
+const PREVIEW_URL = 'http://localhost:8082';
+const BUNDLE_URL = `${PREVIEW_URL}/dev/preview/index.bundle?platform=web`;
+
 const commands = [
   { name: 'metro', command: 'npm start --silent -- --no-interactive' },
   { name: 'preview', command: 'npm run --silent preview' },
+  {
+    name: 'ready',
+    command: `wait-on --simultaneous 1 "${BUNDLE_URL}" && echo Open the preview at ${PREVIEW_URL}`,
+  },
 ];
 
 if (which.sync('go', { nothrow: true })) {
@@ -13,8 +20,6 @@ if (which.sync('go', { nothrow: true })) {
     'Go is not on PATH, so the app runs without the account server.',
   );
 }
-
-console.log('Browser preview: http://localhost:8082');
 
 // One process may exit alone: the app works without the server.
 concurrently(commands, { prefixColors: 'auto' }).result.catch(() => {

@@ -38,7 +38,7 @@ export function PreviewLayout({
             Press <b>Ring next alarm</b> below. It plays sound.
           </li>
           <li>
-            Start the task, then press <b>Jump</b> until it stops.
+            Start the task, then press <b>Jump ×10</b>.
           </li>
         </ol>
         <p>Purchases are free here. Sign-in codes appear in the terminal.</p>

@@ -33,6 +33,12 @@ export function MotionControls({ services }: PreviewProps): ReactElement {
     [isFast, player],
   );
 
+  function enqueueJumps(jumpCount: number): void {
+    for (let index = 0; index < jumpCount; index++) {
+      player.enqueueMotion('a jump', createJumpSamples());
+    }
+  }
+
   function replayRecording(file: File): void {
     setErrorMessage(null);
     file
@@ -50,10 +56,8 @@ export function MotionControls({ services }: PreviewProps): ReactElement {
         motionName ? `Playing ${motionName}.` : 'The phone is at rest.'
       }
     >
-      <PanelButton
-        label="Jump"
-        onClick={() => player.enqueueMotion('a jump', createJumpSamples())}
-      />
+      <PanelButton label="Jump" onClick={() => enqueueJumps(1)} />
+      <PanelButton label="Jump ×10" onClick={() => enqueueJumps(10)} />
       <PanelButton
         label="Shake"
         onClick={() => player.enqueueMotion('a shake', createShakeSamples())}

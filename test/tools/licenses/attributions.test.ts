@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { readPackageAttribution } from '../../../tools/licenses/attributions';
 
-test('reads the license file of a package', () => {
+it('reads the license file of a package', () => {
   const licenseFile = 'node_modules/react/LICENSE';
 
   const { text } = readPackageAttribution({ licenses: 'MIT', licenseFile });
@@ -10,7 +10,7 @@ test('reads the license file of a package', () => {
   expect(text).toBe(readFileSync(licenseFile, 'utf8'));
 });
 
-test('a package with only a README gets the standard text under its publisher', () => {
+it('a package with only a README gets the standard text under its publisher', () => {
   const { text } = readPackageAttribution({
     licenses: 'MIT',
     licenseFile: 'alpha/README.md',
@@ -20,7 +20,7 @@ test('a package with only a README gets the standard text under its publisher', 
   expect(text).toMatch(/^Copyright \(c\) Alpha\n\nPermission is hereby/);
 });
 
-test('a package without a known license is an error', () => {
+it('a package without a known license is an error', () => {
   expect(() =>
     readPackageAttribution({ name: 'alpha', licenses: 'UNKNOWN' }),
   ).toThrow('alpha has no license file');

@@ -11,13 +11,13 @@ const BETA = {
   text: 'The MIT License (MIT)\r\n\r\nCopyright © Beta\r\n\r\nPermission is granted.\r\n',
 };
 
-test('stores differently wrapped copies of a license once', () => {
+it('stores differently wrapped copies of a license once', () => {
   expect(createCatalog([ALPHA, BETA]).texts).toEqual([
     'Permission is granted.',
   ]);
 });
 
-test('keeps every copyright line with its package', () => {
+it('keeps every copyright line with its package', () => {
   const { entries } = createCatalog([ALPHA, BETA]);
 
   expect(entries.map(({ copyrights }) => copyrights)).toEqual([
@@ -26,21 +26,21 @@ test('keeps every copyright line with its package', () => {
   ]);
 });
 
-test('keeps a notice of an unknown form in the license text', () => {
+it('keeps a notice of an unknown form in the license text', () => {
   const text = 'Copyright Gamma Foundation\n\nPermission is granted.';
 
   expect(createCatalog([{ ...ALPHA, text }]).texts).toEqual([text]);
 });
 
-test('lists two versions with the same attribution once', () => {
+it('lists two versions with the same attribution once', () => {
   expect(createCatalog([ALPHA, { ...ALPHA }]).entries).toHaveLength(1);
 });
 
-test('does not depend on the input order', () => {
+it('does not depend on the input order', () => {
   expect(createCatalog([BETA, ALPHA])).toEqual(createCatalog([ALPHA, BETA]));
 });
 
-test('keeps a NOTICE with its entry', () => {
+it('keeps a NOTICE with its entry', () => {
   const { entries } = createCatalog([{ ...ALPHA, notice: 'Layers\nremoved.' }]);
 
   expect(entries[0].notice).toBe('Layers removed.');

@@ -1,7 +1,7 @@
 import { dependencies } from '../../../package.json';
 import catalog from '../../../src/features/settings/services/licenses.generated.json';
 
-test('lists every dependency; run `npm run generate:licenses` after adding one', () => {
+it('lists every dependency; run `npm run generate:licenses` after adding one', () => {
   const listedNames = new Set(catalog.entries.map(({ name }) => name));
 
   const missingNames = Object.keys(dependencies).filter(
@@ -11,6 +11,6 @@ test('lists every dependency; run `npm run generate:licenses` after adding one',
   expect(missingNames).toEqual([]);
 });
 
-test('adds at most 80 kB to the bundle', () => {
+it('adds at most 80 kB to the bundle', () => {
   expect(Buffer.byteLength(JSON.stringify(catalog))).toBeLessThan(80_000);
 });

@@ -1,6 +1,6 @@
 import { billing } from '../../../../src/core/platform/native/billing';
 
-test('lists the three plans with the trials of the subscriptions', async () => {
+it('lists the three plans with the trials of the subscriptions', async () => {
   expect(await billing.getPlans()).toMatchObject([
     { id: 'yearly', trialDays: 7 },
     { id: 'monthly', trialDays: 7 },
@@ -8,23 +8,23 @@ test('lists the three plans with the trials of the subscriptions', async () => {
   ]);
 });
 
-test('rejects a purchase as unavailable', async () => {
+it('rejects a purchase as unavailable', async () => {
   await expect(billing.purchase('yearly')).rejects.toMatchObject({
     code: 'unavailable',
   });
 });
 
-test('rejects a restore as unavailable', async () => {
+it('rejects a restore as unavailable', async () => {
   await expect(billing.restore()).rejects.toMatchObject({
     code: 'unavailable',
   });
 });
 
-test('reports no Pro', async () => {
+it('reports no Pro', async () => {
   expect((await billing.getEntitlement()).pro).toBe(false);
 });
 
-test.each([
+it.each([
   ['ios', 'https://apps.apple.com/account/subscriptions'],
   ['android', 'https://play.google.com/store/account/subscriptions'],
 ])('links to the subscriptions page on %s', (platform, expectedUrl) => {
