@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Alarm } from '../../models/Alarm';
+import type { OpenSession } from '../../models/Session';
 import type { StoredState } from '../../models/StoredState';
 import { expireEntitlement } from '../entitlement/access';
 import type { FiredOccurrence } from '../platform/SystemAlarm';
@@ -52,13 +53,23 @@ function pruneClosedOccurrences(
   return { ...state, closedOccurrences };
 }
 
-/** If the system alarm is unreadable, the latest session counts as sounding, so that silence still needs a task. */
+/** The sessions that fired less than a day before the latest one. */
+function getLatestSessions(sessions: OpenSession[]): OpenSession[] {
+  const latestMs = Math.max(
+    ...sessions.map(({ firedAt }) => Date.parse(firedAt)),
+  );
+  return sessions.filter(
+    ({ firedAt }) => latestMs - Date.parse(firedAt) < millisecondsInDay,
+  );
+}
+
+/** If the system alarm is unreadable, the latest sessions count as sounding, so that each still needs its task. */
 function getSystemSoundingIds(
   { openSessions }: StoredState,
   firedOccurrences: FiredOccurrence[] | null,
 ): string[] {
   if (firedOccurrences === null) {
-    return openSessions.slice(-1).map(({ id }) => id);
+    return getLatestSessions(openSessions).map(({ id }) => id);
   }
   return firedOccurrences
     .filter(({ isSounding }) => isSounding)

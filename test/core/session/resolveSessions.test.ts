@@ -81,6 +81,18 @@ describe('opening', () => {
     expect(resolveAt(state, '2027-01-15T06:32').openSessions).toEqual([]);
   });
 
+  it('does not reopen an old closed occurrence that the system alarm still reports', () => {
+    const now = '2027-01-18T12:00';
+    const firedAt = new Date(FIRST_OCCURRENCE).toISOString();
+    const state = resolveAt(
+      buildState({ closedOccurrences: [{ id: OCCURRENCE_ID, firedAt }] }),
+      now,
+      soundingReport,
+    );
+
+    expect(resolveAt(state, now, soundingReport).openSessions).toEqual([]);
+  });
+
   it('queues overlapping alarms oldest first', () => {
     const state = buildState({
       alarms: [
@@ -144,6 +156,17 @@ describe('abandoning', () => {
       resolveAt(dailyState, '2027-01-22T11:00', { firedOccurrences: null })
         .openSessions,
     ).toMatchObject([{ localDate: '2027-01-22' }]);
+  });
+
+  it('keeps each alarm of one morning open while the system alarm cannot be read', () => {
+    const state = buildState({
+      alarms: [buildAlarm(), buildAlarm({ id: 'alarm-2', time: '06:31' })],
+    });
+
+    expect(
+      resolveAt(state, '2027-01-15T11:00', { firedOccurrences: null })
+        .openSessions,
+    ).toHaveLength(2);
   });
 
   it('records each missed morning', () => {
