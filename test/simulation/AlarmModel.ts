@@ -14,19 +14,19 @@ type ModelAlarm = Pick<
 const LOCAL_FORMAT = "yyyy-MM-dd'T'HH:mm:ss";
 const DAY_OFFSETS = [-2, -1, 0, 1, 2];
 
-/** What the user expects to ring, worked out without the engine's code. */
+/** What the user expects to ring, computed without the engine's code. */
 export class AlarmModel {
   proEnd = new Date(0);
   /** Every occurrence that has been due. */
   readonly dueIds = new Set<string>();
   /** The due occurrences that the app had not announced as locked. */
-  readonly promisedIds = new Set<string>();
+  readonly expectedIds = new Set<string>();
   private readonly proEndByLockedId = new Map<string, Date>();
   private readonly alarms = new Map<string, ModelAlarm>();
   private readonly skippedDates = new Map<string, string | null>();
   private readonly elapsedIds = new Set<string>();
 
-  /** Takes over an edited alarm as the list shows it. */
+  /** Copies an edited alarm as the list shows it. */
   recordEdit(alarmId: string, alarm: Alarm | undefined, now: Date) {
     const previous = this.alarms.get(alarmId);
     this.skippedDates.set(alarmId, alarm?.excludedDate ?? null);
@@ -63,28 +63,28 @@ export class AlarmModel {
       ?.instant;
   }
 
-  /** Returns the promised occurrences that have become due since the last call. */
+  /** Returns the expected occurrences that have become due since the last call. */
   collectDueOccurrences(now: Date) {
     const dueOccurrences = [];
-    for (const { id, alarm, instant, isOn } of this.listCandidates(now)) {
+    for (const { id, alarm, instant, isEnabled } of this.listCandidates(now)) {
       if (instant > now || this.elapsedIds.has(id) || this.dueIds.has(id)) {
         continue;
       }
       this.elapsedIds.add(id);
-      const hasTravelled =
+      const hasZoneChanged =
         lightFormat(alarm.editedAt, LOCAL_FORMAT) !== alarm.editedAtLocal;
       const isAfterEdit =
         instant >
-        (hasTravelled ? new Date(alarm.editedAtLocal) : alarm.editedAt);
+        (hasZoneChanged ? new Date(alarm.editedAtLocal) : alarm.editedAt);
       if (
-        isOn() &&
+        isEnabled() &&
         isAfterEdit &&
         (alarm.taskType === 'jump' || instant < this.proEnd)
       ) {
         alarm.enabled = alarm.repeatDays.length > 0;
         this.dueIds.add(id);
         if (this.proEndByLockedId.get(id) !== this.proEnd) {
-          this.promisedIds.add(id);
+          this.expectedIds.add(id);
           dueOccurrences.push({ id, instant });
         }
       }
@@ -105,7 +105,7 @@ export class AlarmModel {
             alarm,
             id: `${alarm.id}@${date}T${alarm.time}`,
             instant: new Date(`${date}T${alarm.time}`),
-            isOn: () =>
+            isEnabled: () =>
               alarm.enabled &&
               isAlarmDay &&
               this.skippedDates.get(alarm.id) !== date,

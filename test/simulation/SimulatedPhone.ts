@@ -69,8 +69,8 @@ export class SimulatedPhone {
     );
   }
 
-  checkInvariant(invariant: Invariant, holds: boolean, detail: string) {
-    if (!holds) {
+  checkInvariant(invariant: Invariant, isSatisfied: boolean, detail: string) {
+    if (!isSatisfied) {
       this.violations.push({ invariant, detail: `${detail} at ${this.now}` });
     }
   }
@@ -103,7 +103,7 @@ export class SimulatedPhone {
     this.checkStillSounding(previousIds);
   }
 
-  switchOff() {
+  powerOff() {
     this.app.kill();
     this.isPoweredOn = false;
   }
@@ -116,12 +116,12 @@ export class SimulatedPhone {
   }
 
   /** Stops at each alarm time on the way. With `stopsAtSound`, returns at the first sound. */
-  async advanceTo(end: Date, stopsAtSound = false) {
+  async advanceClock(end: Date, stopsAtSound = false) {
     while (this.now < end) {
-      const heardIds = await this.moveClock(
+      const audibleIds = await this.moveClock(
         min([end, this.model.getNextAlarmTime(this.now) ?? end]),
       );
-      if (stopsAtSound && heardIds.length > 0) {
+      if (stopsAtSound && audibleIds.length > 0) {
         return;
       }
     }
@@ -160,18 +160,18 @@ export class SimulatedPhone {
       return [];
     }
 
-    const heardIds = [...this.notifiedIds, ...this.soundingIds];
+    const audibleIds = [...this.notifiedIds, ...this.soundingIds];
     for (const { id } of dueOccurrences.filter(
       ({ instant }) => Number(instant) === Number(now),
     )) {
       this.checkInvariant(
         'lostAlarm',
-        heardIds.includes(id) || !mustRing,
+        audibleIds.includes(id) || !mustRing,
         `${id} was silent with no warning`,
       );
     }
-    for (const id of heardIds.filter(
-      heardId => isScheduleCurrent && !previousIds.includes(heardId),
+    for (const id of audibleIds.filter(
+      audibleId => isScheduleCurrent && !previousIds.includes(audibleId),
     )) {
       const isOpen = this.app.state.openSessions.some(
         session => session.id === id && new Date(session.firedAt) < now,
@@ -188,6 +188,6 @@ export class SimulatedPhone {
       );
     }
     this.checkStillSounding(previousIds);
-    return heardIds;
+    return audibleIds;
   }
 }

@@ -28,7 +28,7 @@ async function runScenario({ start, isAndroid, nights }: Scenario) {
   const sessionIds = (await loadHistory(phone.device.keyValueStore)).map(
     ({ id }) => id,
   );
-  phone.model.promisedIds.forEach(id =>
+  phone.model.expectedIds.forEach(id =>
     phone.checkInvariant(
       'lostAlarm',
       sessionIds.includes(id),

@@ -17,7 +17,9 @@ const FALLIBLE_CALLS = [
   'alarmScheduler.cancel',
   'alarmScheduler.getPendingIds',
   'systemAlarm.replaceSchedule',
+  'systemAlarm.getFiredOccurrences',
   'systemAlarm.sustainOccurrence',
+  'systemAlarm.completeOccurrence',
 ];
 
 /** Yields a value one time in five, and null otherwise. */

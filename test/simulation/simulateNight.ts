@@ -143,11 +143,11 @@ async function interruptTask(
   await phone.openApp();
   const sessions = phone.app.isSaved ? phone.app.state.openSessions : [];
   if (isReboot) {
-    phone.switchOff();
+    phone.powerOff();
   } else {
     phone.app.kill();
   }
-  await phone.advanceTo(addMinutes(phone.now, durationMinutes));
+  await phone.advanceClock(addMinutes(phone.now, durationMinutes));
   await phone.openApp();
 
   for (const { id } of sessions.filter(
@@ -164,21 +164,21 @@ async function interruptTask(
 /** Runs 24 hours: edits in the evening, sleep until the first sound, the tasks, then the day. */
 export async function simulateNight(phone: SimulatedPhone, night: Night) {
   const end = addHours(phone.now, 24);
-  const wakeLimit = addHours(phone.now, 18);
+  const wakeDeadline = addHours(phone.now, 18);
   await simulateEvening(phone, night);
 
   if (night.overnightState === 'appKilled') {
     phone.app.kill();
   } else if (night.overnightState === 'phoneOff') {
-    phone.switchOff();
+    phone.powerOff();
   }
   if (night.overnightTimeZone) {
     await phone.changeTimeZone(night.overnightTimeZone);
   }
-  await phone.advanceTo(wakeLimit, true);
+  await phone.advanceClock(wakeDeadline, true);
 
   phone.failingCall = night.morningFault;
-  await phone.advanceTo(addMinutes(phone.now, night.responseDelayMinutes));
+  await phone.advanceClock(addMinutes(phone.now, night.responseDelayMinutes));
   if (night.interruption) {
     await interruptTask(phone, night.interruption);
   }
@@ -190,7 +190,7 @@ export async function simulateNight(phone: SimulatedPhone, night: Night) {
     await phone.changeTimeZone(night.morningTimeZone);
   }
   while (phone.now < end) {
-    await phone.advanceTo(end, true);
+    await phone.advanceClock(end, true);
     await completeTasks(phone);
   }
 }

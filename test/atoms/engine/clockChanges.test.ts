@@ -98,6 +98,21 @@ describe('a clock that moves back', () => {
     expect(engine.activeSession).not.toBeNull();
   });
 
+  it('keeps the system alarm for a morning whose task was completed after the change', async () => {
+    const engine = await startEngine({
+      now: FIRST_OCCURRENCE,
+      alarms: [buildAlarm()],
+    });
+    await engine.setClock(DEFAULT_NOW);
+    await engine.foregroundApp();
+    await engine.completeTask();
+    engine.killApp();
+
+    await engine.setClock(FIRST_OCCURRENCE);
+
+    expect(engine.device.systemAlarm.isSounding).toBe(true);
+  });
+
   it('does not repeat a completed alarm after a small correction', async () => {
     const engine = await startEngine({
       now: FIRST_OCCURRENCE,

@@ -22,6 +22,16 @@ describe('scheduling', () => {
     expect(expectedInstants).not.toEqual([]);
   });
 
+  it('resends the system alarm rules at the next foreground', async () => {
+    const engine = await startEngine({ alarms: [buildAlarm()] });
+    const { systemAlarm } = engine.device;
+    systemAlarm.schedule = { ...systemAlarm.schedule, rules: [] };
+
+    await engine.foregroundApp();
+
+    expect(systemAlarm.schedule.rules).toHaveLength(1);
+  });
+
   it('leaves nothing scheduled after on, off, on, off with calls in flight', async () => {
     const { store, device } = await startEngine({
       alarms: [buildAlarm({ enabled: false })],
@@ -193,6 +203,15 @@ describe('repeats', () => {
     expect(engine.getTriggerInstants()[0]).toEqual(
       new Date('2027-01-16T06:30'),
     );
+  });
+
+  it('dismisses the delivered notifications when the task completes', async () => {
+    const engine = await startEngine({ alarms: [buildAlarm()] });
+    await engine.setClock('2027-01-15T06:31');
+
+    await engine.completeTask();
+
+    expect(engine.device.alarmScheduler.deliveredTriggers).toEqual([]);
   });
 
   describe('after a kill between completion and cancelling', () => {
