@@ -73,7 +73,7 @@ export const readinessProblemsAtom = atom(get =>
 );
 
 /** True if scheduling failed, or if neither notifications nor the system alarm are allowed. */
-export const isBookingBlockedAtom = atom(get => {
+export const isSchedulingBlockedAtom = atom(get => {
   const hasDeliveryChannel =
     get(deviceStatusAtom).permissions.notifications === 'granted' ||
     get(isSystemAlarmActiveAtom);
@@ -83,7 +83,7 @@ export const isBookingBlockedAtom = atom(get => {
 export const alarmStatusContextAtom = atom((get): AlarmStatusContext => ({
   entitlement: get(entitlementAtom),
   now: get(nowAtom),
-  isBookingBlocked: get(isBookingBlockedAtom),
+  isSchedulingBlocked: get(isSchedulingBlockedAtom),
 }));
 
 /** The time left until the next saved alarm rings, as text. Null if none will. */

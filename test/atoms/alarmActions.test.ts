@@ -181,7 +181,7 @@ describe('a test alarm', () => {
     return engine;
   }
 
-  it('is booked through scheduleTest', async () => {
+  it('is registered through scheduleTest', async () => {
     const { device } = await startWithTest();
 
     expect(device.alarmScheduler.calls.at(-1)?.method).toBe('scheduleTest');

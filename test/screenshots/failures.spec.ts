@@ -17,7 +17,7 @@ test('scheduling failure', async ({ page, preview }) => {
 test('storage failures', async ({ page, preview }) => {
   await preview.open({ alarms: [buildAlarm()] });
   await enableFault(preview, 'Storage is full');
-  // This changes the alarm's bookings, which the app then fails to save.
+  // This changes the alarm's registrations, which the app then fails to save.
   await preview.operatePanel(panel =>
     panel.getByLabel('Alarm permission').selectOption('denied'),
   );

@@ -3,7 +3,6 @@ import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai';
 
 import type { AlarmSchedule } from '../../core/platform/SystemAlarm';
-import { recordBookings } from '../../core/schedule/bookings';
 import {
   toAlarmRule,
   toExactOccurrence,
@@ -14,6 +13,7 @@ import {
   planSchedule,
   type SchedulePlan,
 } from '../../core/schedule/planSchedule';
+import { recordRegistrations } from '../../core/schedule/registrations';
 import { syncNotifications } from '../../core/schedule/syncNotifications';
 import {
   deviceStatusAtom,
@@ -43,7 +43,7 @@ const syncSystemAlarmAtom = atom(
     isAppOpening: boolean,
   ): Promise<boolean> => {
     const { logger, systemAlarm } = get(servicesAtom);
-    // An unknown authorization must not clear the rules that are already booked.
+    // An unknown authorization must not clear the rules that are already registered.
     if (!get(hasSystemAlarmStatusAtom)) {
       return false;
     }
@@ -95,11 +95,11 @@ export const syncScheduleAtom = atom(
         plan,
         isAppOpening,
       );
-      const isSystemAlarmBooked =
+      const isSystemAlarmRegistered =
         isScheduleAccepted && get(isSystemAlarmActiveAtom);
       // Android may block the service of a battery-restricted app.
       const isAlarmSilent =
-        isSystemAlarmBooked &&
+        isSystemAlarmRegistered &&
         systemAlarm.ownsPlayback &&
         !get(deviceStatusAtom).systemAlarm.isBatteryRestricted;
       const triggers = plan.triggers.map(trigger =>
@@ -108,7 +108,7 @@ export const syncScheduleAtom = atom(
           isAlarmSilent,
         }),
       );
-      const { bookedTriggers, errors } = await syncNotifications(
+      const { registeredTriggers, errors } = await syncNotifications(
         alarmScheduler,
         triggers,
         get(testAlarmAtom)?.id,
@@ -122,10 +122,10 @@ export const syncScheduleAtom = atom(
       const canNotify =
         get(deviceStatusAtom).permissions.notifications === 'granted';
       set(storedStateAtom, state => {
-        const alarms = recordBookings(
+        const alarms = recordRegistrations(
           state.alarms,
-          canNotify ? bookedTriggers : [],
-          isSystemAlarmBooked ? plan.systemRules : [],
+          canNotify ? registeredTriggers : [],
+          isSystemAlarmRegistered ? plan.systemRules : [],
         );
         return isEqual(alarms, state.alarms) ? state : { ...state, alarms };
       });

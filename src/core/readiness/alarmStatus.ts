@@ -2,14 +2,14 @@ import type { Alarm } from '../../models/Alarm';
 import type { Entitlement } from '../../models/Entitlement';
 import { isTaskLocked } from '../entitlement/access';
 import { getArmedOccurrences } from '../schedule/arming';
-import { isBooked } from '../schedule/bookings';
+import { isRegistered } from '../schedule/registrations';
 import { isSkipped } from '../schedule/upcoming';
 
 export interface AlarmStatusContext {
   entitlement: Entitlement;
   now: Date;
-  /** Otherwise an alarm with no booking is only waiting for room in the notification budget. */
-  isBookingBlocked: boolean;
+  /** Otherwise an alarm with no scheduling is only waiting for room in the notification budget. */
+  isSchedulingBlocked: boolean;
 }
 
 export type AlarmStatus =
@@ -24,7 +24,7 @@ export type AlarmStatus =
 /** Tells whether a saved alarm will ring at its next occurrence, and if not, why. */
 export function getAlarmStatus(
   alarm: Alarm,
-  { entitlement, now, isBookingBlocked }: AlarmStatusContext,
+  { entitlement, now, isSchedulingBlocked }: AlarmStatusContext,
 ): AlarmStatus {
   if (isTaskLocked(alarm.taskType, entitlement, now)) {
     return { kind: 'locked', nextInstant: null };
@@ -42,7 +42,7 @@ export function getAlarmStatus(
   if (isTaskLocked(alarm.taskType, entitlement, nextInstant)) {
     return { kind: 'proEnding', ...occurrence };
   }
-  if (isBookingBlocked && !isBooked(alarm)) {
+  if (isSchedulingBlocked && !isRegistered(alarm)) {
     return { kind: 'notScheduled', ...occurrence };
   }
   return { kind: 'scheduled', ...occurrence };

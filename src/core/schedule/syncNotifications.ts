@@ -7,7 +7,7 @@ import { getAlarmId } from './occurrenceId';
 
 export interface NotificationSyncResult {
   /** The planned triggers that the OS now holds. */
-  bookedTriggers: NotificationTrigger[];
+  registeredTriggers: NotificationTrigger[];
   errors: unknown[];
 }
 
@@ -44,10 +44,10 @@ export async function syncNotifications(
   try {
     pendingIds = await cancelStaleTriggers(scheduler, triggers);
   } catch (error) {
-    return { bookedTriggers: [], errors: [error] };
+    return { registeredTriggers: [], errors: [error] };
   }
 
-  const bookedTriggers = triggers.filter(({ id }) => pendingIds.has(id));
+  const registeredTriggers = triggers.filter(({ id }) => pendingIds.has(id));
   const missingTriggers = triggers.filter(({ id }) => !pendingIds.has(id));
   const errors: unknown[] = [];
   for (const alarm of groupByAlarm(missingTriggers)) {
@@ -56,11 +56,11 @@ export async function syncNotifications(
         ? scheduler.scheduleTest(alarm)
         : scheduler.schedule(alarm));
       if (result === 'scheduled') {
-        bookedTriggers.push(...alarm.triggers);
+        registeredTriggers.push(...alarm.triggers);
       }
     } catch (error) {
       errors.push(error);
     }
   }
-  return { bookedTriggers, errors };
+  return { registeredTriggers, errors };
 }

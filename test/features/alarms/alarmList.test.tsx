@@ -127,7 +127,7 @@ describe('the toggle of an alarm', () => {
     expect(await readStoredAlarms(app)).toMatchObject([{ enabled: true }]);
   });
 
-  it('cancels the bookings when switched off', async () => {
+  it('cancels the registrations when switched off', async () => {
     const app = await renderApp({ alarms: [buildAlarm()] });
 
     await app.press('6:30 AM alarm', 'switch');

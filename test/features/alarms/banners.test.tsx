@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { EMPTY_NOTICES } from '../../../src/models/Notices';
 import {
   denyNotifications,
-  rejectBookings,
+  rejectScheduling,
   rejectWrites,
 } from '../../support/alarms';
 import { buildAlarm, FIRST_OCCURRENCE } from '../../support/builders';
@@ -16,30 +16,30 @@ const NOT_SCHEDULED = 'Not scheduled. It may not ring.';
 const missedAlarmSetup = { alarms: [buildAlarm()], now: '2027-01-15T09:00' };
 
 describe('a scheduling failure', () => {
-  async function renderFailedBooking() {
+  async function renderSchedulingFailure() {
     const app = await renderApp({ alarms: [buildAlarm({ enabled: false })] });
-    const restoreBookings = rejectBookings(app.device);
+    const restoreScheduling = rejectScheduling(app.device);
     await app.press('6:30 AM alarm', 'switch');
-    return { app, restoreBookings };
+    return { app, restoreScheduling };
   }
 
   it('shows a banner and marks the row', async () => {
-    await renderFailedBooking();
+    await renderSchedulingFailure();
 
     expect(screen.getByText(SCHEDULING_FAILURE)).toBeOnTheScreen();
     expect(screen.getByText(NOT_SCHEDULED)).toBeOnTheScreen();
   });
 
   it('does not claim that the alarm will ring', async () => {
-    await renderFailedBooking();
+    await renderSchedulingFailure();
 
     expect(screen.getByText(/^Saved, but not scheduled/)).toBeOnTheScreen();
     expect(screen.queryByText(/Rings in|Next alarm in/)).not.toBeOnTheScreen();
   });
 
   it('clears after a successful retry', async () => {
-    const { app, restoreBookings } = await renderFailedBooking();
-    restoreBookings();
+    const { app, restoreScheduling } = await renderSchedulingFailure();
+    restoreScheduling();
 
     await app.press('Retry');
 
@@ -47,7 +47,7 @@ describe('a scheduling failure', () => {
     expect(screen.getByText('Next alarm in 7 h 48 min')).toBeOnTheScreen();
   });
 
-  it('does not mark a row that the system alarm has booked', async () => {
+  it('does not mark a row that the system alarm has registered', async () => {
     await renderApp({
       alarms: [buildAlarm()],
       configureDevice: ({ alarmScheduler }) =>
@@ -59,7 +59,7 @@ describe('a scheduling failure', () => {
   });
 
   it('outranks a missed alarm', async () => {
-    await renderApp({ ...missedAlarmSetup, configureDevice: rejectBookings });
+    await renderApp({ ...missedAlarmSetup, configureDevice: rejectScheduling });
 
     expect(screen.getByText(SCHEDULING_FAILURE)).toBeOnTheScreen();
     expect(screen.queryByText('You missed an alarm')).not.toBeOnTheScreen();

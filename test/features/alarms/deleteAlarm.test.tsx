@@ -52,7 +52,7 @@ describe('deleting an alarm from the list', () => {
     expect(await readStoredAlarms(app)).toHaveLength(1);
   });
 
-  it('removes the alarm and its bookings when confirmed', async () => {
+  it('removes the alarm and its registrations when confirmed', async () => {
     const app = await renderSwipedRow();
 
     await app.press('Delete');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   readStoredAlarms,
   readStoredState,
-  rejectBookings,
+  rejectScheduling,
   renderEditor,
 } from '../../support/alarms';
 import {
@@ -151,7 +151,7 @@ describe('"Test in 1 minute"', () => {
   });
 
   it('says so if the phone does not accept the test', async () => {
-    const app = await renderEditor({ configureDevice: rejectBookings });
+    const app = await renderEditor({ configureDevice: rejectScheduling });
 
     await app.press('Test in 1 minute');
 

@@ -28,7 +28,7 @@ describe('system alarm', () => {
     expect(app.device.systemAlarm.schedule.rules).toEqual([]);
   });
 
-  it('turning it on asks for authorization and books the alarms', async () => {
+  it('turning it on asks for authorization and schedules the alarms', async () => {
     const app = await renderSettings({
       alarms: [buildAlarm()],
       settings: buildSettings({ systemAlarmsEnabled: false }),
@@ -62,7 +62,7 @@ describe('evening reminder', () => {
   const NOON = '2027-01-15T12:00';
   const alarms = [buildAlarm({ armedAfter: NOON })];
 
-  it('turning it on books it for the displayed time', async () => {
+  it('turning it on schedules it for the displayed time', async () => {
     const app = await renderSettings({
       alarms,
       now: NOON,

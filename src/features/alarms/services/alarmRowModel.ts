@@ -19,7 +19,7 @@ export interface AlarmRowContext extends AlarmStatusContext {
   firstDayOfWeek: number;
 }
 
-/** What a row displays. It omits bookings and the current time, which change at each reconcile. */
+/** What a row displays. It omits registrations and the current time, which change at each reconcile. */
 export interface AlarmRowModel extends Pick<Alarm, 'id' | 'taskType'> {
   /** The time and label, which identify the alarm in titles and accessible names. */
   name: string;

@@ -13,7 +13,7 @@ import {
 } from '../../../atoms/alarmActions';
 import { announceAlarmStatusAtom } from '../../../atoms/armingActions';
 import { draftAtom } from '../../../atoms/draftAtoms';
-import { isBookingBlockedAtom } from '../../../atoms/readinessAtoms';
+import { isSchedulingBlockedAtom } from '../../../atoms/readinessAtoms';
 import { snackbarAtom } from '../../../atoms/snackbarAtoms';
 import { useAlarmPrompts } from '../../../hooks/useAlarmPrompts';
 import type { RequestConfirmation } from '../../../hooks/useConfirmation';
@@ -82,7 +82,7 @@ export function useEditorCommands(
     if (await canArmDraft()) {
       await store.set(scheduleTestAtom, draft);
       store.set(snackbarAtom, {
-        text: store.get(isBookingBlockedAtom)
+        text: store.get(isSchedulingBlockedAtom)
           ? t('editor.test.notScheduled')
           : t('editor.test.scheduled'),
         action: { label: t('common.cancel'), onPress: cancelTest },

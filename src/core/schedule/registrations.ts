@@ -6,14 +6,14 @@ import { getAlarmId } from './occurrenceId';
 import type { PlannedRule } from './planSystemRules';
 
 /** Stores on each alarm what the OS accepted for it. Unchanged alarms keep their identity. */
-export function recordBookings(
+export function recordRegistrations(
   alarms: Alarm[],
-  bookedTriggers: NotificationTrigger[],
-  bookedRules: PlannedRule[],
+  registeredTriggers: NotificationTrigger[],
+  registeredRules: PlannedRule[],
 ): Alarm[] {
-  const systemAlarmIds = new Set(bookedRules.map(({ alarm }) => alarm.id));
+  const systemAlarmIds = new Set(registeredRules.map(({ alarm }) => alarm.id));
   const triggerIdsByAlarmId = new Map<string, string[]>();
-  for (const { id, occurrenceId } of bookedTriggers) {
+  for (const { id, occurrenceId } of registeredTriggers) {
     const alarmId = getAlarmId(occurrenceId);
     triggerIdsByAlarmId.set(alarmId, [
       ...(triggerIdsByAlarmId.get(alarmId) ?? []),
@@ -31,6 +31,6 @@ export function recordBookings(
   });
 }
 
-export function isBooked(alarm: Alarm): boolean {
+export function isRegistered(alarm: Alarm): boolean {
   return alarm.systemAlarmId !== null || alarm.notificationIds.length > 0;
 }
