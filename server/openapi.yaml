@@ -26,14 +26,15 @@ info:
     4. `POST /auth/apple` or `POST /auth/google` exchanges the ID token for a
        session token.
 
-    react-native-app-auth performs steps 2 and 3:
+    react-native-app-auth performs step 2:
 
     ```ts
-    const { idToken, refreshToken } = await authorize({
+    const { authorizationCode, codeVerifier } = await authorize({
       clientId,
       redirectUrl: 'com.jumpwake.alarm:/oauth/callback',
       scopes: ['openid'],
       additionalParameters: { nonce },
+      skipCodeExchange: true,
       serviceConfiguration: {
         authorizationEndpoint: `${baseUrl}/auth/${provider}/authorize`,
         tokenEndpoint: `${baseUrl}/auth/${provider}/token`,
@@ -282,7 +283,6 @@ paths:
         Apple requires this at account deletion. The refresh token is the only
         credential, so the call works before or after `DELETE /me` and can be
         retried. A token that is already invalid also gives 204.
-        react-native-app-auth's `revoke` sends this request.
       requestBody:
         required: true
         content:

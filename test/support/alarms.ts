@@ -47,9 +47,9 @@ export function denyNotifications({ permissions }: FakeDevice) {
   permissions.statuses.notifications = 'denied';
 }
 
-/** Makes the OS reject every scheduling. Returns a function that undoes it. */
+/** Makes the OS reject every scheduling call. Returns a function that undoes it. */
 export function rejectScheduling({ alarmScheduler, systemAlarm }: FakeDevice) {
-  const error = new Error('The OS rejected the scheduling');
+  const error = new Error('The OS rejected the call');
   const spies = [
     jest.spyOn(alarmScheduler, 'schedule').mockRejectedValue(error),
     jest.spyOn(alarmScheduler, 'scheduleTest').mockRejectedValue(error),

@@ -8,7 +8,7 @@ import { isSkipped } from '../schedule/upcoming';
 export interface AlarmStatusContext {
   entitlement: Entitlement;
   now: Date;
-  /** Otherwise an alarm with no scheduling is only waiting for room in the notification budget. */
+  /** Otherwise an alarm with no registration is only waiting for room in the notification budget. */
   isSchedulingBlocked: boolean;
 }
 
