@@ -28,11 +28,11 @@ export const hasAccountServerAtom = atom(
 );
 
 export const accountApiAtom = atom(get => {
-  const { apiBaseUrl, network } = get(servicesAtom);
+  const { apiBaseUrl, network, clock } = get(servicesAtom);
   if (apiBaseUrl === null) {
     throw new Error('accountApiAtom requires an apiBaseUrl');
   }
-  return new AccountApi(apiBaseUrl, network);
+  return new AccountApi(apiBaseUrl, network, clock);
 });
 
 /** Null for a guest. Written only by the actions in this file. */

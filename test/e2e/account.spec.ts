@@ -68,6 +68,18 @@ test('stays on Sign in when the user cancels at the provider', async ({
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
 
+test('explains a provider failure that the relay reports in its redirect', async ({
+  account,
+  page,
+}) => {
+  await account.openSignIn();
+  const popup = await account.openProviderPopup('Google');
+
+  await account.returnProviderError(popup, 'google');
+
+  await expect(page.getByText(/sign-in service isn't answering/)).toBeVisible();
+});
+
 test('deleting the account removes the profile, signs out and keeps the alarms', async ({
   account,
   page,

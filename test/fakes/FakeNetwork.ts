@@ -1,11 +1,11 @@
 import axios, {
   AxiosError,
   type AxiosResponse,
+  CanceledError,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
 import type { Network } from '../../src/core/platform/AccountServices';
-import type { Clock } from '../../src/core/platform/Clock';
 import type { FakeAccountServer, FakeRequest } from './FakeAccountServer';
 import { FakeSocket } from './FakeSocket';
 
@@ -21,17 +21,21 @@ function parseRequest(config: InternalAxiosRequestConfig): FakeRequest {
   };
 }
 
+function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+  });
+}
+
 /** Records what the app sends, and fails as axios's XMLHttpRequest adapter does. */
 export class FakeNetwork implements Network {
-  /** When 'unresponsive', the server handles each request but its response is lost. */
+  /** When 'unresponsive', requests are handled but their responses are lost, and sockets keep connecting. */
   state: 'online' | 'offline' | 'unresponsive' = 'online';
   readonly requests: FakeRequest[] = [];
   readonly sockets: FakeSocket[] = [];
-  private readonly clock: Clock;
   private readonly server: FakeAccountServer;
 
-  constructor(clock: Clock, server: FakeAccountServer) {
-    this.clock = clock;
+  constructor(server: FakeAccountServer) {
     this.server = server;
   }
 
@@ -56,7 +60,7 @@ export class FakeNetwork implements Network {
 
     const { status, data = '' } = this.server.handleRequest(request);
     if (this.state === 'unresponsive') {
-      return this.waitForTimeout(config);
+      return rejectOnAbort(config);
     }
     const response = { status, data, statusText: '', headers: {}, config };
     if (status >= 400) {
@@ -68,21 +72,11 @@ export class FakeNetwork implements Network {
   openSocket(url: string): FakeSocket {
     const socket = new FakeSocket(url);
     this.sockets.push(socket);
-    queueMicrotask(() =>
-      this.state === 'online' ? socket.open() : socket.close(),
-    );
+    if (this.state === 'online') {
+      queueMicrotask(() => socket.open());
+    } else if (this.state === 'offline') {
+      queueMicrotask(() => socket.disconnect());
+    }
     return socket;
-  }
-
-  private waitForTimeout(config: InternalAxiosRequestConfig): Promise<never> {
-    const code = config.transitional?.clarifyTimeoutError
-      ? AxiosError.ETIMEDOUT
-      : AxiosError.ECONNABORTED;
-    return new Promise((_resolve, reject) => {
-      this.clock.startTimer(
-        () => reject(new AxiosError('timeout exceeded', code, config)),
-        config.timeout || Infinity,
-      );
-    });
   }
 }

@@ -40,7 +40,14 @@ export class FakeSocket implements EventSocket {
     this.events.emit({ type: 'message', data });
   }
 
+  /** As on Android, this does nothing to a socket that is still connecting. */
   close(): void {
+    if (this.isOpen) {
+      this.disconnect();
+    }
+  }
+
+  disconnect(): void {
     this.isOpen = false;
     this.events.emit({ type: 'close' });
   }

@@ -22,7 +22,7 @@ export function createFakeAccountServices(clock: FakeClock) {
   return {
     apiBaseUrl: 'https://api.example.com' as string | null,
     accountServer,
-    network: new FakeNetwork(clock, accountServer),
+    network: new FakeNetwork(accountServer),
     keychain: new FakeKeychain(),
     authorizationBrowser: { requestGrant: jest.fn(requestGrant) },
   };

@@ -88,9 +88,7 @@ export const popupBrowser: AuthorizationBrowser = {
     }
     const code = response.get('code');
     if (code === null) {
-      throw new Error(
-        `Authorization failed with error ${response.get('error')}`,
-      );
+      throw new Error(response.get('error') ?? 'The redirect has no code');
     }
     return { code, codeVerifier, redirectUri };
   },

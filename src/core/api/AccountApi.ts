@@ -1,4 +1,8 @@
-import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  HttpStatusCode,
+} from 'axios';
 
 import { profileSchema } from '../../models/Profile';
 import type {
@@ -6,7 +10,9 @@ import type {
   AuthorizationRequest,
   Network,
 } from '../platform/AccountServices';
-import { convertAxiosError } from './ApiError';
+import type { Clock } from '../platform/Clock';
+import { ApiError } from './ApiError';
+import { createHttpClient } from './createHttpClient';
 import {
   emailCodeResponseSchema,
   nonceResponseSchema,
@@ -16,8 +22,6 @@ import {
 } from './responses';
 import type { ApiSchemas, IdentityProvider } from './types';
 import { type SignOutEvent, waitForSignOutEvent } from './waitForSignOutEvent';
-
-const REQUEST_TIMEOUT_MS = 10_000;
 
 const FORM_CONFIG: AxiosRequestConfig = {
   headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
@@ -33,18 +37,10 @@ export class AccountApi {
   private readonly network: Network;
   private readonly http: AxiosInstance;
 
-  constructor(baseUrl: string, network: Network) {
+  constructor(baseUrl: string, network: Network, clock: Clock) {
     this.baseUrl = baseUrl;
     this.network = network;
-    this.http = axios.create({
-      baseURL: baseUrl,
-      adapter: network.httpAdapter,
-      timeout: REQUEST_TIMEOUT_MS,
-      transitional: { clarifyTimeoutError: true },
-    });
-    this.http.interceptors.response.use(null, error => {
-      throw convertAxiosError(error);
-    });
+    this.http = createHttpClient(baseUrl, network, clock);
   }
 
   async requestEmailCode(
@@ -108,7 +104,10 @@ export class AccountApi {
   }
 
   async deleteProfile(token: string): Promise<void> {
-    await this.http.delete('/me', createBearerConfig(token));
+    const { status } = await this.http.delete('/me', createBearerConfig(token));
+    if (status !== HttpStatusCode.NoContent) {
+      throw new ApiError('unexpected_response');
+    }
   }
 
   /** Keeps a WebSocket open until the server invalidates `token` or `signal` aborts. */
@@ -116,7 +115,6 @@ export class AccountApi {
     const socket = this.network.openSocket(
       `${this.baseUrl.replace(/^http/i, 'ws')}/me/events`,
     );
-    signal.addEventListener('abort', () => socket.close());
-    return waitForSignOutEvent(socket, token);
+    return waitForSignOutEvent(socket, token, signal);
   }
 }

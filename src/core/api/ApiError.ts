@@ -5,6 +5,14 @@ import type { ApiSchemas } from './types';
 export type ApiErrorCode =
   ApiSchemas['ErrorCode'] | 'network_error' | 'timeout' | 'unexpected_response';
 
+const REDIRECT_ERROR_CODES: ApiErrorCode[] = [
+  'internal_error',
+  'provider_not_configured',
+  'provider_unavailable',
+  'rate_limited',
+  'service_unavailable',
+];
+
 /** A failed call. Unlike an AxiosError it holds no token or address, so it is safe to log. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
@@ -32,7 +40,14 @@ export function convertAxiosError({
       response.data?.retryAfterSeconds,
     );
   }
+  // Only the timeout cancels a request.
   return new ApiError(
-    code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error',
+    code === AxiosError.ERR_CANCELED ? 'timeout' : 'network_error',
   );
+}
+
+/** Converts an AuthorizationBrowser error if the server caused it, and returns any other unchanged. */
+export function convertRedirectError(error: Error): Error {
+  const errorCode = REDIRECT_ERROR_CODES.find(code => code === error.message);
+  return errorCode ? new ApiError(errorCode) : error;
 }

@@ -18,14 +18,24 @@ function parseSignOutEvent(data: unknown): SignOutEvent | null {
 export function waitForSignOutEvent(
   socket: EventSocket,
   token: string,
+  signal: AbortSignal,
 ): Promise<SignOutEvent> {
   const message: ApiSchemas['AuthenticateMessage'] = {
     type: 'authenticate',
     token,
   };
 
+  signal.addEventListener('abort', () => socket.close());
+  socket.addEventListener('open', () => {
+    // Android ignores close() on a socket that is still connecting.
+    if (signal.aborted) {
+      socket.close();
+    } else {
+      socket.send(JSON.stringify(message));
+    }
+  });
+
   return new Promise((resolve, reject) => {
-    socket.addEventListener('open', () => socket.send(JSON.stringify(message)));
     socket.addEventListener('message', ({ data }) => {
       const event = parseSignOutEvent(data);
       if (event !== null) {

@@ -37,7 +37,10 @@ export interface AuthorizationGrant {
 }
 
 export interface AuthorizationBrowser {
-  /** Obtains an OAuth authorization code with PKCE. Resolves to null if the user cancels. */
+  /**
+   * Obtains an OAuth authorization code with PKCE. Resolves to null if the user
+   * cancels. Any other `error` in the redirect becomes the rejection's message.
+   */
   requestGrant(
     request: AuthorizationRequest,
   ): Promise<AuthorizationGrant | null>;

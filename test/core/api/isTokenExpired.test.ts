@@ -9,6 +9,6 @@ it.each([
   ['expires now', buildToken({ exp: NOW_SECONDS }), true],
   ['has no expiry', buildToken({}), true],
   ['is not a JWT', 'token', true],
-])('judges a token that %s', (_name, token, expected) => {
+])('checks the expiry of a token that %s', (_name, token, expected) => {
   expect(isTokenExpired(token, NOW)).toBe(expected);
 });

@@ -91,6 +91,16 @@ export class AccountPage {
     await this.profileRow.waitFor();
   }
 
+  /** Sends `popup` from the login page to the relay, as a failing provider would. */
+  async returnProviderError(popup: Page, provider: string) {
+    await popup.getByLabel('Email').waitFor();
+    const state = new URL(popup.url()).searchParams.get('state');
+    await popup.evaluate(
+      url => location.assign(url),
+      `${PREVIEW_API_BASE_URL}/auth/${provider}/callback?state=${state}&error=server_error`,
+    );
+  }
+
   async deleteAccount() {
     await this.profileRow.click();
     await this.preview.press('Delete account');

@@ -53,7 +53,7 @@ it.each(['{"type":"ready"}', '{"type":"renamed"}', 'null', 'not JSON'])(
 it('reconnects after the connection closes', async () => {
   const { device } = await renderApp(SIGNED_IN);
 
-  await runAndSettle(() => device.network.sockets[0].close());
+  await runAndSettle(() => device.network.sockets[0].disconnect());
   await runAndSettle(() => jest.advanceTimersByTime(1000));
 
   expect(device.network.sockets.map(socket => socket.isOpen)).toEqual([
@@ -69,6 +69,22 @@ it('closes the WebSocket in the background and does not reconnect', async () => 
   await runAndSettle(() => jest.advanceTimersByTime(30_000));
 
   expect(app.device.network.openSockets).toEqual([]);
+});
+
+it('discards a WebSocket that finishes connecting in the background', async () => {
+  const app = await renderApp({
+    configureDevice(device) {
+      storeAccount(device);
+      device.network.state = 'unresponsive';
+    },
+  });
+  await app.setAppState('background');
+
+  await runAndSettle(() => app.device.network.sockets[0].open());
+
+  expect(app.device.network.sockets).toMatchObject([
+    { isOpen: false, sentMessages: [] },
+  ]);
 });
 
 it('reopens the WebSocket at foreground', async () => {

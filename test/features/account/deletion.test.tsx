@@ -130,6 +130,19 @@ it('does not claim a deletion when the server rejects the token', async () => {
   ).toBeOnTheScreen();
 });
 
+it('does not claim a deletion when a proxy responds with a web page', async () => {
+  const app = await openAccount();
+  app.device.accountServer.responseOverrides.set('DELETE /me', {
+    status: 200,
+    data: '<h1>Down for maintenance</h1>',
+  });
+
+  await confirmDeletion(app);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(app.device.keychain.secret).not.toBeNull();
+});
+
 it("revokes Apple's refresh token", async () => {
   const app = await openAppleAccount();
 

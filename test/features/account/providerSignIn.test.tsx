@@ -122,6 +122,24 @@ it.each([
   },
 );
 
+it.each([
+  ['provider_unavailable', /isn't answering/],
+  ['rate_limited', /^Too many tries/],
+  ['service_unavailable', /trouble on our side/],
+])(
+  'explains the error %s in the redirect',
+  async (errorCode, expectedMessage) => {
+    const app = await openSignIn();
+    app.device.authorizationBrowser.requestGrant.mockRejectedValue(
+      new Error(errorCode),
+    );
+
+    await app.press('Continue with Apple');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  },
+);
+
 it('stays signed out when the server rejects the ID token', async () => {
   const app = await openSignIn();
   app.device.accountServer.responseOverrides.set(

@@ -1,4 +1,5 @@
 import type { AccountApi } from '../../../core/api/AccountApi';
+import { convertRedirectError } from '../../../core/api/ApiError';
 import type { IdentityProvider } from '../../../core/api/types';
 import type { AuthorizationBrowser } from '../../../core/platform/AccountServices';
 import type { Account } from '../../../models/Account';
@@ -10,7 +11,9 @@ export async function authenticateWithProvider(
   provider: IdentityProvider,
 ): Promise<Account | null> {
   const request = await api.createAuthorizationRequest(provider);
-  const grant = await browser.requestGrant(request);
+  const grant = await browser.requestGrant(request).catch(error => {
+    throw convertRedirectError(error);
+  });
   if (grant === null) {
     return null;
   }
