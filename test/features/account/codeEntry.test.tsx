@@ -7,13 +7,12 @@ import {
   queryHeading,
   submitEmail,
 } from '../../support/account';
-import type { DeviceSetup } from '../../support/prepareDevice';
 
 const REQUEST_ROUTE = 'POST /auth/email/request';
 const VERIFY_ROUTE = 'POST /auth/email/verify';
 
-async function openCodeStep(setup?: DeviceSetup) {
-  const app = await openSignIn(setup);
+async function openCodeStep() {
+  const app = await openSignIn();
   await submitEmail(app);
   return app;
 }
@@ -142,6 +141,17 @@ it('reports a failed resend', async () => {
   await app.press('Send a new code');
 
   expect(screen.getByText('No connection, try again')).toBeOnTheScreen();
+});
+
+it('clears the error of a failed resend when the code changes', async () => {
+  const app = await openCodeStep();
+  await app.advanceClock(60_000);
+  app.device.network.state = 'offline';
+  await app.press('Send a new code');
+
+  await pasteCode('0');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 it.each(['Back', 'Use a different email'])(

@@ -101,6 +101,17 @@ it('keeps the address and shows an error when offline', async () => {
   );
 });
 
+it('does not mark the address as invalid when offline', async () => {
+  const app = await openSignIn();
+  const label = screen.getByText('Email', { includeHiddenElements: true });
+  const initialStyle = label.props.style;
+  app.device.network.state = 'offline';
+
+  await submitEmail(app);
+
+  expect(label).toHaveStyle(initialStyle);
+});
+
 it('is busy until just before the timeout', async () => {
   const app = await openSignIn();
   app.device.network.state = 'unresponsive';

@@ -7,6 +7,7 @@ import { AppMark } from '../../../components/AppMark';
 import { InlineError } from '../../../components/InlineError';
 import { PillButton } from '../../../components/PillButton';
 import { TextField } from '../../../components/TextField';
+import { hasErrorCode } from '../../../core/api/ApiError';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useProviderSignIn } from '../hooks/useProviderSignIn';
@@ -22,6 +23,7 @@ export function MethodStep(): ReactElement {
   const providerSignIn = useProviderSignIn();
   const codeRequest = useRequestCode();
   const isBusy = providerSignIn.isPending || codeRequest.isPending;
+  const isEmailInvalid = hasErrorCode(codeRequest.error, 'invalid_email');
   const isShortWindow = useIsShortWindow();
   // Only the email form fits above the keyboard of a small phone.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -72,9 +74,7 @@ export function MethodStep(): ReactElement {
         label={t('account.signIn.email')}
         placeholder={t('account.signIn.emailPlaceholder')}
         value={emailInput}
-        errorMessage={
-          codeRequest.error && formatAccountError(codeRequest.error, t)
-        }
+        errorMessage={isEmailInvalid ? t('account.errors.invalidEmail') : null}
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
@@ -84,6 +84,9 @@ export function MethodStep(): ReactElement {
         onChangeText={changeEmail}
         onSubmitEditing={requestCode}
       />
+      {codeRequest.error && !isEmailInvalid && (
+        <InlineError message={formatAccountError(codeRequest.error, t)} />
+      )}
       <PillButton
         label={t('account.signIn.sendCode')}
         loading={codeRequest.isPending}

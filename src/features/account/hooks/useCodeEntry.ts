@@ -39,6 +39,9 @@ export function useCodeEntry(email: string): CodeEntry {
       return;
     }
     setCode(nextCode);
+    if (resend.isError) {
+      resend.reset();
+    }
     if (nextCode.length === CODE_LENGTH) {
       verification.mutate(nextCode);
     } else {

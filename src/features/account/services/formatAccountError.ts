@@ -8,8 +8,6 @@ export function formatAccountError(error: Error, t: TFunction): string {
     return t('account.errors.unexpected');
   }
   switch (error.code) {
-    case 'invalid_email':
-      return t('account.errors.invalidEmail');
     case 'invalid_code':
       return t('account.errors.invalidCode');
     case 'too_many_attempts':
