@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { accountAtom } from '../../../atoms/accountAtoms';
+import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { AccountDetails } from '../components/AccountDetails';
 import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
 import { useReturnToSettings } from '../hooks/useReturnToSettings';
@@ -14,7 +13,6 @@ type DialogState = 'open' | 'closing' | 'closed';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const account = useAtomValue(accountAtom);
   // Keeps the content in view while the screen closes after a sign-out.
   const [initialAccount] = useState(account);
@@ -25,18 +23,7 @@ export function AccountScreen(): ReactElement {
   useReturnToSettings(account === null && dialogState === 'closed');
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('account.title')}
-          leadingAction={{
-            icon: 'arrow-left',
-            label: t('common.back'),
-            onPress: navigation.goBack,
-          }}
-        />
-      }
-    >
+    <Screen header={<BackHeader title={t('account.title')} />}>
       {displayedAccount && (
         <>
           <AccountDetails
