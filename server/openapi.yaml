@@ -581,9 +581,7 @@ components:
           description: Valid for one sign-in with this provider, for 30 minutes.
         clientId:
           type: string
-          description: |
-            The audience of the ID token, which AppAuth compares with its
-            `clientId`.
+          description: The audience of the ID token.
 
     CallbackForm:
       type: object

@@ -29,6 +29,8 @@ func main() {
 	redislogging.Disable()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal ends the process without waiting for the shutdown.
+	context.AfterFunc(ctx, stop)
 	err := run(ctx, env.ToMap(os.Environ()), os.Stdout)
 	stop()
 	if err != nil {

@@ -35,7 +35,8 @@ var (
 type testIssuer struct {
 	*localoidc.Issuer
 
-	isDown atomic.Bool
+	isDown           atomic.Bool
+	isClientRejected atomic.Bool
 }
 
 func startIssuer(t *testing.T, provider account.Provider, serverURL string) *testIssuer {
@@ -50,6 +51,10 @@ func startIssuer(t *testing.T, provider account.Provider, serverURL string) *tes
 func (i *testIssuer) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	if i.isDown.Load() {
 		w.WriteHeader(http.StatusServiceUnavailable)
+		return
+	}
+	if i.isClientRejected.Load() {
+		http.Error(w, `{"error":"invalid_client"}`, http.StatusBadRequest)
 		return
 	}
 	i.Issuer.ServeHTTP(w, r)

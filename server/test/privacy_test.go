@@ -79,3 +79,14 @@ func TestLogOfFailedCallbackOmitsCodeAndState(t *testing.T) {
 	assert.NotContains(t, log, callback.Get("code"))
 	assert.NotContains(t, log, callback.Get("state"))
 }
+
+func TestLogOmitsRequestIDOfClient(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	response := server.callRoute(http.MethodGet, "/health", http.Header{"X-Request-Id": {userAddress}}, "")
+	server.stop()
+
+	require.Contains(t, server.log.String(), `"request_id":"`+response.Header.Get("X-Request-Id")+`"`)
+	assert.NotContains(t, server.log.String(), userAddress)
+}

@@ -71,3 +71,14 @@ func TestOutageDuringRevocationIsReported(t *testing.T) {
 
 	assertError(t, response, http.StatusBadGateway, api.ErrorCodeProviderUnavailable)
 }
+
+func TestRejectedClientCredentialsAreReportedAsUnconfigured(t *testing.T) {
+	t.Parallel()
+	client := startServer(t).newOAuthClient(apple)
+	tokens := client.obtainTokens(userLogin)
+	client.issuer.isClientRejected.Store(true)
+
+	response := client.revokeToken(tokens.RefreshToken)
+
+	assertError(t, response, http.StatusNotImplemented, api.ErrorCodeProviderNotConfigured)
+}

@@ -90,3 +90,26 @@ func TestSocketDetectsDeletionWithoutRedis(t *testing.T) {
 
 	assert.Equal(t, api.AccountEventTypeUnauthorized, device.readEvent())
 }
+
+func TestAppleTokenIsRevokedWithoutRedis(t *testing.T) {
+	t.Parallel()
+	server, proxy := startServerWithRedisProxy(t, nil)
+	client := server.newOAuthClient(apple)
+	tokens := client.obtainTokens(userLogin)
+
+	proxy.SetMode(testenv.ProxyRefuse)
+
+	requireStatus(t, client.revokeToken(tokens.RefreshToken), http.StatusNoContent)
+}
+
+func TestStartupRemovesRowLeftByRedisOutage(t *testing.T) {
+	t.Parallel()
+	server, proxy := startServerWithRedisProxy(t, nil)
+	session := server.newOAuthClient(google).signIn(userLogin)
+	proxy.SetMode(testenv.ProxyRefuse)
+	server.deleteProfile(session.Token)
+
+	startServerWith(t, serverOptions{storage: server.storage})
+
+	assert.Empty(t, server.dumpProfileRows())
+}

@@ -71,8 +71,8 @@ func connectAsAdmin(ctx context.Context) (*pgx.Conn, error) {
 	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
 	conn, err := pgx.Connect(ctx, getAdminURL())
-	if refusal, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return nil, fmt.Errorf("cannot log in to PostgreSQL; run `sudo -u postgres createuser --createdb $USER` or set DATABASE_URL (%w)", refusal)
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return nil, fmt.Errorf("cannot log in to PostgreSQL; run `sudo -u postgres createuser --createdb $USER` or set DATABASE_URL (%w)", pgErr)
 	}
 	if err != nil {
 		return nil, fmt.Errorf("cannot reach PostgreSQL; start it or set DATABASE_URL (%w)", err)

@@ -3,9 +3,12 @@ package account
 import (
 	"context"
 	"log/slog"
+	"time"
 
 	"github.com/google/uuid"
 )
+
+const postDeletionTimeout = 2 * time.Second
 
 // ProfileStore persists profiles.
 type ProfileStore interface {
@@ -93,6 +96,10 @@ func (s *Service) DeleteProfile(ctx context.Context, token string) error {
 	if err := s.Profiles.Erase(ctx, profile.UserID); err != nil {
 		return err
 	}
+
+	// A client that disconnects now must not cancel the remaining steps.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), postDeletionTimeout)
+	defer cancel()
 
 	// The deletion is complete for the user even if these steps fail: the next
 	// purge removes the empty row, and devices authenticate again periodically.

@@ -69,6 +69,10 @@ func (a *App) startComponents(ctx context.Context, cfg config.App, deps Dependen
 	if err != nil {
 		return err
 	}
+	// Removes the rows whose purge job was lost in a Redis outage.
+	if err := adapters.profiles.PurgeErased(ctx); err != nil {
+		return err
+	}
 	services := buildServices(adapters, cfg, deps)
 
 	worker := &jobs.Worker{

@@ -57,9 +57,9 @@ func writeError(err error, c echo.Context) {
 }
 
 func describeError(err error) (status int, body api.Error) {
-	for _, known := range accountErrors {
-		if errors.Is(err, known.err) {
-			return known.status, api.Error{Error: known.code, Message: known.err.Error()}
+	for _, mapping := range accountErrors {
+		if errors.Is(err, mapping.err) {
+			return mapping.status, api.Error{Error: mapping.code, Message: mapping.err.Error()}
 		}
 	}
 	// For a chunked body, this error arrives wrapped in the validator's 400.

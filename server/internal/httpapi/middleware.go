@@ -25,7 +25,6 @@ func buildMiddleware(requestTimeout time.Duration, logger *slog.Logger) ([]echo.
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
 	return []echo.MiddlewareFunc{
-		middleware.RequestIDWithConfig(middleware.RequestIDConfig{Generator: rand.Text}),
 		logRequests(logger),
 		middleware.RecoverWithConfig(middleware.RecoverConfig{
 			DisableStackAll:     true,
@@ -51,6 +50,8 @@ func buildMiddleware(requestTimeout time.Duration, logger *slog.Logger) ([]echo.
 func setResponseHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c echo.Context) error {
 		header := c.Response().Header()
+		// Echo's RequestID middleware would copy the client's header into the log.
+		header.Set(echo.HeaderXRequestID, rand.Text())
 		header.Set(echo.HeaderCacheControl, "no-store")
 		header.Set(echo.HeaderXContentTypeOptions, "nosniff")
 		return next(c)
@@ -65,13 +66,12 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 		LogError:     true,
 		LogLatency:   true,
 		LogMethod:    true,
-		LogRequestID: true,
 		LogRoutePath: true,
 		LogStatus:    true,
 		LogValuesFunc: func(c echo.Context, values middleware.RequestLoggerValues) error {
 			level := slog.LevelInfo
 			attributes := []slog.Attr{
-				slog.String("request_id", values.RequestID),
+				slog.String("request_id", c.Response().Header().Get(echo.HeaderXRequestID)),
 				slog.String("method", values.Method),
 				slog.String("route", values.RoutePath),
 				slog.Int("status", values.Status),

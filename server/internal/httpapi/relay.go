@@ -53,7 +53,8 @@ func (h *Handler) ExchangeAuthorizationCode(c echo.Context, provider api.Identit
 
 // RevokeAppleToken handles POST /auth/apple/revoke.
 func (h *Handler) RevokeAppleToken(c echo.Context) error {
-	if err := h.limiter.allowSignIn(c); err != nil {
+	// The app revokes before it deletes, so a Redis failure must not fail this request.
+	if err := h.limiter.allowSignIn(c); errors.Is(err, account.ErrRateLimited) {
 		return err
 	}
 	r := c.Request()

@@ -53,33 +53,38 @@ func (p *Provider) RevokeRefreshToken(ctx context.Context, refreshToken string) 
 		"token":           {refreshToken},
 		"token_type_hint": {"refresh_token"},
 	}
-	if err := postForm(ctx, endpoints.Revocation, form); err != nil {
+	status, err := postForm(ctx, endpoints.Revocation, form)
+	switch {
+	case err != nil:
 		return p.wrapUnavailable("revoke token", err)
+	case status == http.StatusBadRequest:
+		// The client credentials are invalid, or are not those of refreshToken. No retry can succeed.
+		return fmt.Errorf("%w: %s: revoke token: status %d", account.ErrProviderNotConfigured, p.name, status)
+	case status != http.StatusOK:
+		return p.wrapUnavailable("revoke token", fmt.Errorf("status %d", status))
+	default:
+		return nil
 	}
-	return nil
 }
 
-func postForm(ctx context.Context, endpoint string, form url.Values) error {
+func postForm(ctx context.Context, endpoint string, form url.Values) (status int, err error) {
 	request, err := http.NewRequestWithContext(ctx, http.MethodPost, endpoint, strings.NewReader(form.Encode()))
 	if err != nil {
-		return err
+		return 0, err
 	}
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
 	response, err := httpClient.Do(request)
 	if err != nil {
-		return err
+		return 0, err
 	}
 	defer response.Body.Close()
-	if response.StatusCode != http.StatusOK {
-		return fmt.Errorf("status %d", response.StatusCode)
-	}
-	return nil
+	return response.StatusCode, nil
 }
 
 // redactExchangeError drops the provider's response body, which can quote the code.
 func redactExchangeError(err error) error {
-	if refusal, ok := errors.AsType[*oauth2.RetrieveError](err); ok {
-		return fmt.Errorf("status %d, error=%q", refusal.Response.StatusCode, refusal.ErrorCode)
+	if retrieveErr, ok := errors.AsType[*oauth2.RetrieveError](err); ok {
+		return fmt.Errorf("status %d, error=%q", retrieveErr.Response.StatusCode, retrieveErr.ErrorCode)
 	}
 	return err
 }
