@@ -10,14 +10,11 @@ import (
 	"net"
 	"os"
 	"os/signal"
-	"runtime/debug"
 	"strconv"
 	"syscall"
-	"time"
 
 	"github.com/caarlos0/env/v11"
 	redislogging "github.com/redis/go-redis/v9/logging"
-	"go.uber.org/zap/zapcore"
 
 	"jumpwake/server/internal/account"
 	"jumpwake/server/internal/app"
@@ -27,16 +24,7 @@ import (
 	"jumpwake/server/internal/smtp"
 )
 
-const (
-	// The live heap is a few MiB, so the default of 100 collects almost continuously under load.
-	defaultGCPercent = 400
-	logFlushInterval = 100 * time.Millisecond
-)
-
 func main() {
-	if os.Getenv("GOGC") == "" {
-		debug.SetGCPercent(defaultGCPercent)
-	}
 	// go-redis would print, as plain text, errors that it also returns.
 	redislogging.Disable()
 
@@ -56,11 +44,7 @@ func run(ctx context.Context, environment map[string]string, logOutput io.Writer
 	if err != nil {
 		return fmt.Errorf("invalid configuration: %w", err)
 	}
-	// Unbuffered, every request would hold slog's mutex during a write system call.
-	logBuffer := &zapcore.BufferedWriteSyncer{WS: zapcore.AddSync(logOutput), FlushInterval: logFlushInterval}
-	// Stop flushes the buffer, then returns the error of fsync, which pipes do not support.
-	defer func() { _ = logBuffer.Stop() }()
-	logger := slog.New(slog.NewJSONHandler(logBuffer, &slog.HandlerOptions{Level: cfg.LogLevel}))
+	logger := slog.New(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: cfg.LogLevel}))
 
 	mailer, err := smtp.NewMailer(cfg.SMTP)
 	if err != nil {
