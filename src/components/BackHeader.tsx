@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from './ScreenHeader';
 
 interface BackHeaderProps {
-  title: string;
+  title?: string;
 }
 
 /** The header of a pushed screen, with a button that returns to the previous one. */

@@ -1,20 +1,18 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { accountAtom } from '../../../atoms/accountAtoms';
 import { signInFormAtom } from '../../../atoms/signInFormAtom';
+import { BackHeader } from '../../../components/BackHeader';
 import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { spacing } from '../../../theme/spacing';
 import { CodeStep } from '../components/CodeStep';
 import { MethodStep } from '../components/MethodStep';
 import { useReturnToSettings } from '../hooks/useReturnToSettings';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useAtomValue(accountAtom) !== null;
   const [{ isEnteringCode, sentCode }, setForm] = useAtom(signInFormAtom);
@@ -34,18 +32,7 @@ export function SignInScreen(): ReactElement {
   useReturnToSettings(isSignedIn);
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          leadingAction={{
-            icon: 'arrow-left',
-            label: t('common.back'),
-            onPress: navigation.goBack,
-          }}
-        />
-      }
-      contentStyle={styles.content}
-    >
+    <Screen header={<BackHeader />} contentStyle={styles.content}>
       {isEnteringCode && sentCode ? (
         <CodeStep sentCode={sentCode} onChangeEmail={closeCodeStep} />
       ) : (
