@@ -1,16 +1,10 @@
 import { concurrently } from 'concurrently';
 import which from 'which';
 
-const PREVIEW_URL = 'http://localhost:8082';
-const BUNDLE_URL = `${PREVIEW_URL}/dev/preview/index.bundle?platform=web`;
-
 const commands = [
   { name: 'metro', command: 'npm start --silent -- --no-interactive' },
   { name: 'preview', command: 'npm run --silent preview' },
-  {
-    name: 'ready',
-    command: `wait-on --simultaneous 1 "${BUNDLE_URL}" && echo Open the preview at ${PREVIEW_URL}`,
-  },
+  { name: 'ready', command: 'npm run --silent preview:wait' },
 ];
 
 if (which.sync('go', { nothrow: true })) {
