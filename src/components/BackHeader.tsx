@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from './ScreenHeader';
+import { useBackAction } from './useBackAction';
 
 interface BackHeaderProps {
   title?: string;
@@ -10,17 +9,7 @@ interface BackHeaderProps {
 
 /** The header of a pushed screen, with a button that returns to the previous one. */
 export function BackHeader({ title }: BackHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+  const backAction = useBackAction();
 
-  return (
-    <ScreenHeader
-      title={title}
-      leadingAction={{
-        icon: 'arrow-left',
-        label: t('common.back'),
-        onPress: navigation.goBack,
-      }}
-    />
-  );
+  return <ScreenHeader title={title} leadingAction={backAction} />;
 }

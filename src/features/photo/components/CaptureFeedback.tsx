@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AppIcon, type IconName } from '../../../components/AppIcon';
 import type { en } from '../../../core/i18n/locales/en';
 import { getMeterFraction } from '../../../core/photo/similarity';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/spacing';
 import {
   fontFamilies,
@@ -46,9 +47,7 @@ export function CaptureFeedback({
   const percent = Math.floor(getMeterFraction(similarity ?? 0) * 100);
   const mutedStyle = { color: colors.onSurfaceVariant };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${tip}`);
-  }, [title, tip]);
+  useAnnouncement(`${title}. ${tip}`);
 
   return (
     <View style={styles.feedback}>
