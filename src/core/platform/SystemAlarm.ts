@@ -1,9 +1,4 @@
-import type {
-  AlarmSchedule,
-  ExactOccurrence,
-  FiredOccurrence,
-  NativeAlarmStatus,
-} from './native/specs/NativeSystemAlarm';
+import type { NativeAlarmStatus, Spec } from './native/specs/NativeSystemAlarm';
 import type { Unsubscribe } from './Unsubscribe';
 
 export type {
@@ -25,19 +20,9 @@ export type SystemSettingsPage =
   | 'doNotDisturb';
 
 /** The alarm that rings without JavaScript. NativeSystemAlarm.ts documents each method. */
-export interface SystemAlarm {
+export interface SystemAlarm extends Omit<Spec, 'getConstants' | 'onChange'> {
   /** True where the system alarm also plays the sound while the app is open (Android). */
   readonly ownsPlayback: boolean;
-  replaceSchedule(schedule: AlarmSchedule): Promise<void>;
-  getFiredOccurrences(): Promise<FiredOccurrence[]>;
-  sustainOccurrence(
-    occurrence: ExactOccurrence,
-    isAppPlaying: boolean,
-  ): Promise<void>;
-  completeOccurrence(occurrenceId: string): Promise<void>;
-  consumeTappedOccurrenceId(): Promise<string | null>;
-  getStatus(): Promise<SystemAlarmStatus>;
-  requestAuthorization(): Promise<void>;
   openSettings(page: SystemSettingsPage): Promise<void>;
   subscribe(onChange: () => void): Unsubscribe;
 }
