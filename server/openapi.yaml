@@ -230,7 +230,7 @@ paths:
         '303': { $ref: '#/components/responses/Redirect' }
         '400': { $ref: '#/components/responses/BadRequest' }
         '410': { $ref: '#/components/responses/AuthorizationExpired' }
-        5XX: { $ref: '#/components/responses/ServerError' }
+        5XX: { $ref: '#/components/responses/AuthorizationUnavailable' }
     post:
       operationId: receiveFormCallback
       tags: [relay]
@@ -246,7 +246,7 @@ paths:
         '400': { $ref: '#/components/responses/BadRequest' }
         '410': { $ref: '#/components/responses/AuthorizationExpired' }
         '413': { $ref: '#/components/responses/PayloadTooLarge' }
-        5XX: { $ref: '#/components/responses/ServerError' }
+        5XX: { $ref: '#/components/responses/AuthorizationUnavailable' }
 
   /auth/{provider}/token:
     post:
@@ -401,6 +401,11 @@ components:
       description: |
         `state` is unknown, used or expired, so the app's redirect URL is
         unknown too. The page tells the user to start again.
+      content:
+        text/html: {}
+    AuthorizationUnavailable:
+      description: |
+        `state` could not be looked up. The page tells the user to try again.
       content:
         text/html: {}
     BadRequest:

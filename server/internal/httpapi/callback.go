@@ -4,6 +4,8 @@ import (
 	_ "embed"
 	"encoding/json"
 	"errors"
+	"fmt"
+	"html/template"
 	"net/http"
 	"net/url"
 	"strings"
@@ -14,8 +16,10 @@ import (
 	"jumpwake/server/internal/api"
 )
 
-//go:embed expired.html
-var expiredPage string
+//go:embed callback_error.gohtml
+var errorPageSource string
+
+var errorPage = template.Must(template.New("callback_error").Parse(errorPageSource))
 
 // ReceiveQueryCallback handles GET /auth/{provider}/callback.
 func (h *Handler) ReceiveQueryCallback(c echo.Context, provider api.IdentityProvider, params api.ReceiveQueryCallbackParams) error {
@@ -39,16 +43,27 @@ func (h *Handler) completeAuthorization(c echo.Context, provider account.Provide
 	ctx := c.Request().Context()
 	request, err := h.services.Relay.TakeAuthorization(ctx, provider, relayState)
 	if errors.Is(err, account.ErrAuthorizationExpired) {
-		return c.HTML(http.StatusGone, expiredPage)
+		return renderErrorPage(c, http.StatusGone, "This sign-in has expired")
 	}
 	if err != nil {
-		return err
+		status, _ := describeError(err)
+		// err is returned for the request log.
+		return errors.Join(err, renderErrorPage(c, status, "Sign-in isn't available right now"))
 	}
 	code, err := h.services.Relay.IssueCode(ctx, provider, request, callback)
 	if err != nil {
 		return redirectWithError(c, request, err)
 	}
 	return redirectToApp(c, request, url.Values{"code": {code}})
+}
+
+// renderErrorPage responds to a browser for which the app's redirect URI is unknown.
+func renderErrorPage(c echo.Context, status int, heading string) error {
+	var page strings.Builder
+	if err := errorPage.Execute(&page, heading); err != nil {
+		return fmt.Errorf("render callback_error.gohtml: %w", err)
+	}
+	return c.HTML(status, page.String())
 }
 
 // parseAppleName returns "" for an absent or malformed value: the name is optional.
