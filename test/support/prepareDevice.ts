@@ -1,4 +1,4 @@
-import { saveState } from '../../src/core/storage/saveState';
+import { getChangedKeys, saveState } from '../../src/core/storage/saveState';
 import type { Session } from '../../src/models/Session';
 import { INITIAL_STATE, type StoredState } from '../../src/models/StoredState';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
@@ -20,7 +20,11 @@ export async function prepareDevice({
 }: DeviceSetup): Promise<FakeDevice> {
   const device = createFakeDevice(new Date(now));
   const state = buildState({ ...overrides, unsavedSessions: history });
-  await saveState(device.keyValueStore, INITIAL_STATE, state);
+  await saveState(
+    device.keyValueStore,
+    state,
+    getChangedKeys(INITIAL_STATE, state),
+  );
   state.photos.forEach(({ fileUri }) =>
     device.photoFiles.files.set(fileUri, 'reference-jpeg'),
   );

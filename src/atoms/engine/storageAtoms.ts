@@ -4,7 +4,7 @@ import { atom } from 'jotai';
 import { restoreState } from '../../core/session/restoreState';
 import { mergeSessions } from '../../core/session/sessionLists';
 import { loadState } from '../../core/storage/loadState';
-import { saveState } from '../../core/storage/saveState';
+import { getChangedKeys, saveState } from '../../core/storage/saveState';
 import type { Session } from '../../models/Session';
 import type { StoredState } from '../../models/StoredState';
 import { servicesAtom } from '../servicesAtom';
@@ -15,6 +15,9 @@ export const storageMutexAtom = atom(() => new Mutex());
 
 /** What the store holds. Null until it has been read. */
 const savedStateAtom = atom<StoredState | null>(null);
+
+/** The keys of failed writes. One that timed out can still commit, so the next write replaces them. */
+const dirtyKeysAtom = atom<string[]>([]);
 
 /** The stored session history. Null until a screen asks for it. */
 export const savedHistoryAtom = atom<Session[] | null>(null);
@@ -49,7 +52,11 @@ export const writeStateAtom = atom(
       throw new Error('Cannot write state before the stored state has loaded');
     }
     const { keyValueStore, logger } = get(servicesAtom);
-    const deletedKeys = await saveState(keyValueStore, savedState, state);
+    const changedKeys = getChangedKeys(savedState, state);
+    const dirtyKeys = [...new Set([...get(dirtyKeysAtom), ...changedKeys])];
+    set(dirtyKeysAtom, dirtyKeys);
+    const deletedKeys = await saveState(keyValueStore, state, dirtyKeys);
+    set(dirtyKeysAtom, []);
     if (deletedKeys.length > 0) {
       await keyValueStore
         .removeMany(deletedKeys)
@@ -81,10 +88,10 @@ export const writeStateAtom = atom(
 /** Saves the state in memory. After a failure it stays in effect, and the next write retries. */
 export const flushStateAtom = atom(null, async (get, set): Promise<void> => {
   await get(storageMutexAtom).runExclusive(async () => {
-    if (
-      !get(isStateLoadedAtom) ||
-      get(storedStateAtom) === get(savedStateAtom)
-    ) {
+    const isSaved =
+      get(storedStateAtom) === get(savedStateAtom) &&
+      get(dirtyKeysAtom).length === 0;
+    if (!get(isStateLoadedAtom) || isSaved) {
       return;
     }
     try {

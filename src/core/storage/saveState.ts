@@ -25,27 +25,32 @@ function getRecordsByKey(state: StoredState): Map<string, unknown> {
   return records;
 }
 
+/** Returns the keys of the records that `state` adds, changes or deletes. */
+export function getChangedKeys(
+  savedState: StoredState,
+  state: StoredState,
+): string[] {
+  const savedRecords = getRecordsByKey(savedState);
+  const records = getRecordsByKey(state);
+  const keys = new Set([...records.keys(), ...savedRecords.keys()]);
+  return [...keys].filter(key => records.get(key) !== savedRecords.get(key));
+}
+
 /**
- * Writes the records that differ from `savedState` in one transaction. A
+ * Writes the records of `state` under `keys` in one transaction. A
  * transaction cannot remove keys, so a deleted record is written as null.
  * Returns the keys of those records.
  */
 export async function saveState(
   store: KeyValueStore,
-  savedState: StoredState,
   state: StoredState,
+  keys: string[],
 ): Promise<string[]> {
-  const savedRecords = getRecordsByKey(savedState);
   const records = getRecordsByKey(state);
-  const deletedKeys = [...savedRecords.keys()].filter(key => !records.has(key));
-  deletedKeys.forEach(key => records.set(key, null));
-
   const entries = await createHistoryEntries(store, state.unsavedSessions);
-  records.forEach((record, key) => {
-    if (record !== savedRecords.get(key)) {
-      entries[key] = JSON.stringify(record);
-    }
-  });
+  for (const key of keys) {
+    entries[key] = JSON.stringify(records.get(key) ?? null);
+  }
   await writeEntries(store, entries);
-  return deletedKeys;
+  return keys.filter(key => !records.has(key));
 }

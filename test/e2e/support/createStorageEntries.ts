@@ -3,7 +3,7 @@ import {
   type DeviceSettings,
 } from '../../../dev/preview/device/deviceSettings';
 import { PREVIEW_KEYS } from '../../../dev/preview/storageKeys';
-import { saveState } from '../../../src/core/storage/saveState';
+import { getChangedKeys, saveState } from '../../../src/core/storage/saveState';
 import type { Session } from '../../../src/models/Session';
 import {
   INITIAL_STATE,
@@ -27,7 +27,7 @@ export async function createStorageEntries({
 }: PreviewSetup) {
   const state = buildState({ ...overrides, unsavedSessions: history });
   const store = new FakeKeyValueStore();
-  await saveState(store, INITIAL_STATE, state);
+  await saveState(store, state, getChangedKeys(INITIAL_STATE, state));
 
   const entries = Object.fromEntries(
     [...store.entries].map(([key, value]) => [

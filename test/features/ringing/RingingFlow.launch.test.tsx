@@ -129,10 +129,10 @@ describe('force-quitting between the last jump and completion', () => {
     const app = await renderJumpTask();
     app.killApp();
     const { state } = await loadState(app.device.keyValueStore);
-    await saveState(app.device.keyValueStore, state, {
-      ...state,
-      openSessions: [{ ...state.openSessions[0], jumpsCounted: 10 }],
-    });
+    const openSessions = [{ ...state.openSessions[0], jumpsCounted: 10 }];
+    await saveState(app.device.keyValueStore, { ...state, openSessions }, [
+      'openSessions',
+    ]);
     await app.launchApp();
 
     await app.press('Start');

@@ -5,6 +5,7 @@ import {
   type PlatformName,
   resetNativeRuntime,
 } from '../resetNativeRuntime';
+import { runUntilTimeout } from '../runUntilTimeout';
 import * as fakeNitroModules from './fakeNitroModules';
 
 const { native, NitroModules } = fakeNitroModules;
@@ -166,6 +167,24 @@ describe('photoFiles', () => {
 
     expect(fileManager.unlink).toHaveBeenCalledWith('/Documents/photos/a.jpg');
   });
+
+  it.each([
+    ['writeFile', 'mkdir'],
+    ['deleteFile', 'unlink'],
+    ['listFileNames', 'exists'],
+  ] as const)(
+    'rejects %s when %s never settles',
+    async (method, nativeMethod) => {
+      const { photoFiles, fileManager } = setUpServices();
+      fileManager[nativeMethod].mockReturnValue(new Promise<never>(() => {}));
+
+      const result = runUntilTimeout(() =>
+        photoFiles[method]('a.jpg', '/9j/2Q=='),
+      );
+
+      await expect(result).rejects.toThrow(`${method} timed out`);
+    },
+  );
 
   it("reads a file as pixels of the model's size", async () => {
     const { width, height } =
