@@ -37,7 +37,7 @@ export function extractTerms(text: string): string {
 export function createCatalog(attributions: Attribution[]): LicenseCatalog {
   // Two installed versions of a package usually have the same attribution.
   const uniqueAttributions = new Map(
-    attributions.map(item => [`${item.name} ${item.text}`, item]),
+    attributions.map(item => [`${item.name.toLowerCase()} ${item.text}`, item]),
   );
   const sortedAttributions = [...uniqueAttributions]
     .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))

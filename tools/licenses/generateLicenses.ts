@@ -1,7 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { readAssetAttributions, readPackageAttribution } from './attributions';
+import {
+  createNativeAttributions,
+  readAssetAttributions,
+  readPackageAttribution,
+} from './attributions';
 import { createCatalog } from './createCatalog';
 import { listShippedPackages } from './listShippedPackages';
 
@@ -12,6 +16,7 @@ async function generateLicenses(): Promise<void> {
   const packages = await listShippedPackages(PROJECT_ROOT);
   const catalog = createCatalog([
     ...packages.map(readPackageAttribution),
+    ...createNativeAttributions(),
     ...readAssetAttributions(PROJECT_ROOT),
   ]);
   writeFileSync(

@@ -40,6 +40,12 @@ it('does not depend on the input order', () => {
   expect(createCatalog([BETA, ALPHA])).toEqual(createCatalog([ALPHA, BETA]));
 });
 
+it('sorts names regardless of case', () => {
+  const { entries } = createCatalog([{ ...BETA, name: 'Beta' }, ALPHA]);
+
+  expect(entries.map(({ name }) => name)).toEqual(['alpha', 'Beta']);
+});
+
 it('keeps a NOTICE with its entry', () => {
   const { entries } = createCatalog([{ ...ALPHA, notice: 'Layers\nremoved.' }]);
 
