@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { App } from '../../src/app/App';
+import { createAppStore } from '../../src/atoms/servicesAtom';
 import { LockScreen } from './alarm/LockScreen';
 import { BillingControls } from './billing/BillingControls';
 import { CameraControls } from './camera/CameraControls';
@@ -17,6 +18,12 @@ import { HistoryControls } from './progress/HistoryControls';
 function resetPreview(): void {
   localStorage.clear();
   window.parent.location.reload();
+}
+
+/** Each mount starts with a new store, as a new process does. */
+function AppProcess({ services }: PreviewProps): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  return <App store={store} />;
 }
 
 export function PreviewApp({ services }: PreviewProps): ReactElement {
@@ -61,7 +68,7 @@ export function PreviewApp({ services }: PreviewProps): ReactElement {
       }
     >
       {isRunning ? (
-        <App key={launchCount} services={services} />
+        <AppProcess key={launchCount} services={services} />
       ) : (
         <LockScreen services={services} onLaunch={launchApp} />
       )}

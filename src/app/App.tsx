@@ -1,20 +1,18 @@
 import { Provider } from 'jotai';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { startAlarmEngine } from '../atoms/engine/startAlarmEngine';
-import { createAppStore } from '../atoms/servicesAtom';
-import type { DeviceServices } from '../core/platform/DeviceServices';
+import type { AppStore } from '../atoms/servicesAtom';
 import { AppContent } from './AppContent';
 import { AppProviders } from './AppProviders';
 import { CrashBoundary } from './CrashBoundary';
 import { SnackbarHost } from './SnackbarHost';
 
 interface AppProps {
-  services: DeviceServices;
+  store: AppStore;
 }
 
-export function App({ services }: AppProps): ReactElement {
-  const [store] = useState(() => createAppStore(services));
+export function App({ store }: AppProps): ReactElement {
   useEffect(() => startAlarmEngine(store), [store]);
 
   return (

@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../src/app/App';
+import { createAppStore } from '../../src/atoms/servicesAtom';
 import { flushPromises } from './flushPromises';
 import { type DeviceSetup, prepareDevice } from './prepareDevice';
 
@@ -32,7 +33,7 @@ export async function renderApp(setup: DeviceSetup = {}) {
   const user = userEvent.setup();
 
   async function launchApp() {
-    render(<App services={device} />);
+    render(<App store={createAppStore(device)} />);
     await runAndSettle();
   }
 

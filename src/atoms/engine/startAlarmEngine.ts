@@ -3,6 +3,7 @@ import { atom } from 'jotai';
 
 import type { CancelTimer } from '../../core/platform/Clock';
 import type { Unsubscribe } from '../../core/platform/Unsubscribe';
+import { resetToRinging } from '../../core/session/sessionLists';
 import { WAKE_WINDOW_MS } from '../../core/session/wakeWindow';
 import type { StoredState } from '../../models/StoredState';
 import { isInForegroundAtom } from '../deviceStatusAtoms';
@@ -102,6 +103,11 @@ export function startAlarmEngine(store: AppStore): Unsubscribe {
     }
   }
 
+  // A swipe from Android's recents during a task ends the activity but keeps the store.
+  store.set(storedStateAtom, state => ({
+    ...state,
+    openSessions: resetToRinging(state.openSessions),
+  }));
   store.set(isInForegroundAtom, appLifecycle.isInForeground());
   store.set(openAppAtom).catch(logFailure);
 

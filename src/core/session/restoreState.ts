@@ -1,5 +1,6 @@
 import type { StoredState } from '../../models/StoredState';
 import type { LoadResult } from '../storage/loadState';
+import { resetToRinging } from './sessionLists';
 
 /**
  * Returns the state with which a launch starts. `memoryState` holds any
@@ -13,9 +14,9 @@ export function restoreState(
   const hasNewQuarantine = quarantinedCount > state.notices.quarantinedCount;
   return {
     ...state,
-    openSessions: state.openSessions
-      .filter(({ id }) => !closedIds.has(id))
-      .map(session => ({ ...session, state: 'ringing' })),
+    openSessions: resetToRinging(
+      state.openSessions.filter(({ id }) => !closedIds.has(id)),
+    ),
     closedOccurrences: [
       ...state.closedOccurrences,
       ...memoryState.closedOccurrences,

@@ -1,4 +1,4 @@
-import type { Session } from '../../models/Session';
+import type { OpenSession, Session } from '../../models/Session';
 
 /** Orders sessions oldest first. */
 export function compareSessions(first: Session, second: Session): number {
@@ -12,4 +12,9 @@ export function mergeSessions(
 ): Session[] {
   const newIds = new Set(newSessions.map(({ id }) => id));
   return [...sessions.filter(({ id }) => !newIds.has(id)), ...newSessions];
+}
+
+/** Returns `sessions` to the Ringing screen. Their counters remain. */
+export function resetToRinging(sessions: OpenSession[]): OpenSession[] {
+  return sessions.map(session => ({ ...session, state: 'ringing' }));
 }

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '../../../../src/app/App';
+import { createAppStore } from '../../../../src/atoms/servicesAtom';
 import { SENSOR_TIMEOUT_MS } from '../../../../src/core/motion/watchMotionSensor';
 import type { FakeAccelerometer } from '../../../fakes/FakeAccelerometer';
 import { holdPhoneStill, performJumps } from '../../../support/motion';
@@ -112,7 +113,7 @@ describe('the motion sensor during a jump task', () => {
     app.killApp();
     render(
       <Profiler id="app" onRender={onRender}>
-        <App services={app.device} />
+        <App store={createAppStore(app.device)} />
       </Profiler>,
     );
     await runAndSettle();
