@@ -30,7 +30,7 @@ const commitChangeAtom = atom(
   },
 );
 
-/** Applies a change once it is stored, then updates the OS. A rejection means that nothing changed. */
+/** Applies a change once it is stored, then updates the OS. A rejected change takes no effect. */
 export const changeStateAtom = atom(
   null,
   async (_get, set, change: StateChange): Promise<void> => {

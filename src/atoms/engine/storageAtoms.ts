@@ -85,20 +85,32 @@ export const writeStateAtom = atom(
   },
 );
 
+const writeUnsavedStateAtom = atom(null, async (get, set): Promise<void> => {
+  const isSaved =
+    get(storedStateAtom) === get(savedStateAtom) &&
+    get(dirtyKeysAtom).length === 0;
+  if (!get(isStateLoadedAtom) || isSaved) {
+    return;
+  }
+  try {
+    await set(writeStateAtom, get(storedStateAtom));
+  } catch (error) {
+    get(servicesAtom).logger.logError('Failed to save the state', error);
+    set(hasUnsavedStateAtom, true);
+  }
+});
+
+/** The flush that is waiting for the mutex. Callers share it, so slow writes cannot accumulate. */
+const queuedFlushAtom = atom<Promise<void> | null>(null);
+
 /** Saves the state in memory. After a failure it stays in effect, and the next write retries. */
-export const flushStateAtom = atom(null, async (get, set): Promise<void> => {
-  await get(storageMutexAtom).runExclusive(async () => {
-    const isSaved =
-      get(storedStateAtom) === get(savedStateAtom) &&
-      get(dirtyKeysAtom).length === 0;
-    if (!get(isStateLoadedAtom) || isSaved) {
-      return;
-    }
-    try {
-      await set(writeStateAtom, get(storedStateAtom));
-    } catch (error) {
-      get(servicesAtom).logger.logError('Failed to save the state', error);
-      set(hasUnsavedStateAtom, true);
-    }
-  });
+export const flushStateAtom = atom(null, (get, set): Promise<void> => {
+  const flush =
+    get(queuedFlushAtom) ??
+    get(storageMutexAtom).runExclusive(() => {
+      set(queuedFlushAtom, null);
+      return set(writeUnsavedStateAtom);
+    });
+  set(queuedFlushAtom, flush);
+  return flush;
 });

@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the app uses. Each batch is one transaction. */
+/** The part of AsyncStorage that the app uses. Each batch is one transaction, and writes must commit in call order. */
 export interface KeyValueStore {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

@@ -3,9 +3,11 @@ import {
   saveAlarmAtom,
   setAlarmEnabledAtom,
 } from '../../../src/atoms/alarmActions';
+import { incrementCounterAtom } from '../../../src/atoms/sessionActions';
 import { createDraft } from '../../../src/core/alarm/drafts';
 import { loadState } from '../../../src/core/storage/loadState';
-import { buildAlarm } from '../../support/builders';
+import { buildAlarm, FIRST_OCCURRENCE } from '../../support/builders';
+import { flushPromises } from '../../support/flushPromises';
 import { startEngine } from '../../support/startEngine';
 
 const timeoutError = new Error('setMany timed out');
@@ -83,4 +85,28 @@ describe('a write that commits despite its timeout', () => {
 
     expect(setMany).not.toHaveBeenCalled();
   });
+});
+
+it('queues one write for all the jumps made while another is pending', async () => {
+  const { activeSession, device, store } = await startEngine({
+    alarms: [buildAlarm({ jumpGoal: 30 })],
+    now: FIRST_OCCURRENCE,
+  });
+  let rejectFirstWrite!: (error: Error) => void;
+  const setMany = jest
+    .spyOn(device.keyValueStore, 'setMany')
+    .mockReturnValueOnce(
+      new Promise((_resolve, reject) => (rejectFirstWrite = reject)),
+    )
+    .mockRejectedValue(timeoutError);
+  const countJump = () =>
+    store.set(incrementCounterAtom, activeSession!.id, 'jumpsCounted');
+  const firstJump = countJump();
+  await flushPromises();
+
+  const laterJumps = Array.from({ length: 20 }, countJump);
+  rejectFirstWrite(timeoutError);
+  await Promise.all([firstJump, ...laterJumps]);
+
+  expect(setMany).toHaveBeenCalledTimes(2);
 });
