@@ -39,13 +39,13 @@ export default defineConfig<PreviewOptions>({
       command: 'npm run preview',
       // Waiting for the bundle keeps its build time out of the first test.
       url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web`,
-      reuseExistingServer: true,
+      reuseExistingServer: !process.env.CI,
       timeout: 600_000,
     },
     {
       command: 'npm run server',
       url: 'http://localhost:8080/health',
-      reuseExistingServer: true,
+      reuseExistingServer: !process.env.CI,
       timeout: 600_000,
     },
   ],
