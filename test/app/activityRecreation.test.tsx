@@ -70,4 +70,29 @@ describe('a recreated Android activity', () => {
 
     expect(screen.getByRole('button', { name: 'Start' })).toBeVisible();
   });
+
+  it('shows no screen until it knows whether an alarm is ringing', async () => {
+    const app = await launchRegisteredApp();
+    await app.press('Add alarm');
+    app.destroyActivity();
+    jest
+      .spyOn(app.device.systemAlarm, 'getFiredOccurrences')
+      .mockReturnValue(new Promise(() => {}));
+
+    await app.createActivity();
+
+    expect(screen.queryByLabelText('Label')).not.toBeOnTheScreen();
+  });
+
+  it('does not repeat the last snackbar', async () => {
+    const app = await launchRegisteredApp();
+    await app.press('Add alarm');
+    await app.press('Save');
+    expect(screen.getByText(/^Rings in/)).toBeOnTheScreen();
+
+    app.destroyActivity();
+    await app.createActivity();
+
+    expect(screen.queryByText(/^Rings in/)).not.toBeOnTheScreen();
+  });
 });
