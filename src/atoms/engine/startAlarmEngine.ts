@@ -3,7 +3,6 @@ import { atom } from 'jotai';
 
 import type { CancelTimer } from '../../core/platform/Clock';
 import type { Unsubscribe } from '../../core/platform/Unsubscribe';
-import { resetToRinging } from '../../core/session/sessionLists';
 import { WAKE_WINDOW_MS } from '../../core/session/wakeWindow';
 import type { StoredState } from '../../models/StoredState';
 import { isInForegroundAtom } from '../deviceStatusAtoms';
@@ -13,7 +12,7 @@ import { completedSessionAtom, startTaskAtom } from '../sessionActions';
 import { nowAtom, storedStateAtom } from '../stateAtoms';
 import { reconcileAlarmsAtom } from './reconcileAlarmsAtom';
 import { resolveSessionsAtom } from './resolveSessionsAtom';
-import { loadStateAtom } from './storageAtoms';
+import { isStateLoadedAtom, loadStateAtom } from './storageAtoms';
 
 /** Refills the repeats, restarts interrupted sound and postpones the iOS system alarm. */
 const RINGING_INTERVAL_MS = 10_000;
@@ -73,6 +72,12 @@ export const openAppAtom = atom(null, async (_get, set): Promise<void> => {
   ]);
 });
 
+/** A load that succeeds late completes the launch. */
+const retryLoadAtom = atom(null, async (get, set): Promise<void> => {
+  await set(loadStateAtom);
+  await set(reconcileAlarmsAtom, { isAppOpening: get(isStateLoadedAtom) });
+});
+
 /** Reconciles on every event that can change what rings. It runs outside React, so no render error can stop it. */
 export function startAlarmEngine(store: AppStore): Unsubscribe {
   const { alarmScheduler, appLifecycle, clock, logger, systemAlarm } =
@@ -84,7 +89,11 @@ export function startAlarmEngine(store: AppStore): Unsubscribe {
   }
 
   function reconcileAlarms(): void {
-    store.set(reconcileAlarmsAtom).catch(logFailure);
+    if (store.get(isStateLoadedAtom)) {
+      store.set(reconcileAlarmsAtom).catch(logFailure);
+    } else {
+      store.set(retryLoadAtom).catch(logFailure);
+    }
   }
 
   function restartTimer(): void {
@@ -103,11 +112,6 @@ export function startAlarmEngine(store: AppStore): Unsubscribe {
     }
   }
 
-  // A swipe from Android's recents during a task ends the activity but keeps the store.
-  store.set(storedStateAtom, state => ({
-    ...state,
-    openSessions: resetToRinging(state.openSessions),
-  }));
   store.set(isInForegroundAtom, appLifecycle.isInForeground());
   store.set(openAppAtom).catch(logFailure);
 

@@ -120,6 +120,14 @@ describe('an unreadable store', () => {
     });
   });
 
+  it("is read again while ringing, which restores the alarm's own task", async () => {
+    const engine = await relaunchWithFailedRead(FIRST_OCCURRENCE);
+
+    await engine.setClock('2027-01-15T06:30:10');
+
+    expect(engine.activeSession?.task).toMatchObject({ jumpGoal: 30 });
+  });
+
   it('refuses a newer format version', async () => {
     const { store } = await startEngine({
       configureDevice: ({ keyValueStore }) =>
