@@ -1,8 +1,8 @@
-import { getChangedKeys, saveState } from '../../src/core/storage/saveState';
 import type { Session } from '../../src/models/Session';
-import { INITIAL_STATE, type StoredState } from '../../src/models/StoredState';
+import type { StoredState } from '../../src/models/StoredState';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { buildState, DEFAULT_NOW } from './builders';
+import { seedState } from './seedState';
 
 export interface DeviceSetup extends Partial<StoredState> {
   now?: string;
@@ -20,11 +20,7 @@ export async function prepareDevice({
 }: DeviceSetup): Promise<FakeDevice> {
   const device = createFakeDevice(new Date(now));
   const state = buildState({ ...overrides, unsavedSessions: history });
-  await saveState(
-    device.keyValueStore,
-    state,
-    getChangedKeys(INITIAL_STATE, state),
-  );
+  await seedState(device.keyValueStore, state);
   state.photos.forEach(({ fileUri }) =>
     device.photoFiles.files.set(fileUri, 'reference-jpeg'),
   );

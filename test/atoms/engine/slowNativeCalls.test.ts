@@ -3,17 +3,12 @@ import {
   buildSettings,
   FIRST_OCCURRENCE,
 } from '../../support/builders';
+import { createDeferred } from '../../support/createDeferred';
 import { flushPromises } from '../../support/flushPromises';
 import { startEngine } from '../../support/startEngine';
 
 const ringingSetup = { alarms: [buildAlarm()], now: FIRST_OCCURRENCE };
 const NEXT_RECONCILE = '2027-01-15T06:30:10';
-
-function createDeferred<Value>() {
-  let resolve!: (value: Value) => void;
-  const promise = new Promise<Value>(onResolve => (resolve = onResolve));
-  return { promise, resolve };
-}
 
 describe('completing the task', () => {
   it('stops in-app playback while sustainOccurrence is pending', async () => {

@@ -7,6 +7,7 @@ import { incrementCounterAtom } from '../../../src/atoms/sessionActions';
 import { createDraft } from '../../../src/core/alarm/drafts';
 import { loadState } from '../../../src/core/storage/loadState';
 import { buildAlarm, FIRST_OCCURRENCE } from '../../support/builders';
+import { createDeferred } from '../../support/createDeferred';
 import { flushPromises } from '../../support/flushPromises';
 import { startEngine } from '../../support/startEngine';
 
@@ -92,12 +93,10 @@ it('queues one write for all the jumps made while another is pending', async () 
     alarms: [buildAlarm({ jumpGoal: 30 })],
     now: FIRST_OCCURRENCE,
   });
-  let rejectFirstWrite!: (error: Error) => void;
+  const firstWrite = createDeferred<void>();
   const setMany = jest
     .spyOn(device.keyValueStore, 'setMany')
-    .mockReturnValueOnce(
-      new Promise((_resolve, reject) => (rejectFirstWrite = reject)),
-    )
+    .mockReturnValueOnce(firstWrite.promise)
     .mockRejectedValue(timeoutError);
   const countJump = () =>
     store.set(incrementCounterAtom, activeSession!.id, 'jumpsCounted');
@@ -105,7 +104,7 @@ it('queues one write for all the jumps made while another is pending', async () 
   await flushPromises();
 
   const laterJumps = Array.from({ length: 20 }, countJump);
-  rejectFirstWrite(timeoutError);
+  firstWrite.reject(timeoutError);
   await Promise.all([firstJump, ...laterJumps]);
 
   expect(setMany).toHaveBeenCalledTimes(2);

@@ -3,14 +3,11 @@ import {
   type DeviceSettings,
 } from '../../../dev/preview/device/deviceSettings';
 import { PREVIEW_KEYS } from '../../../dev/preview/storageKeys';
-import { getChangedKeys, saveState } from '../../../src/core/storage/saveState';
 import type { Session } from '../../../src/models/Session';
-import {
-  INITIAL_STATE,
-  type StoredState,
-} from '../../../src/models/StoredState';
+import type { StoredState } from '../../../src/models/StoredState';
 import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';
 import { buildState, DEFAULT_NOW } from '../../support/builders';
+import { seedState } from '../../support/seedState';
 
 export interface PreviewSetup extends Partial<StoredState> {
   now?: string;
@@ -27,7 +24,7 @@ export async function createStorageEntries({
 }: PreviewSetup) {
   const state = buildState({ ...overrides, unsavedSessions: history });
   const store = new FakeKeyValueStore();
-  await saveState(store, state, getChangedKeys(INITIAL_STATE, state));
+  await seedState(store, state);
 
   const entries = Object.fromEntries(
     [...store.entries].map(([key, value]) => [
